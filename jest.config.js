@@ -1,0 +1,52 @@
+const ES_MODULES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@expo',
+  'expo',
+  '@formatjs',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'd3-',
+  'immer',
+  'internmap',
+  'kdbush',
+  'react-redux',
+  'supercluster',
+];
+
+const common = {
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')}))`],
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dist/'],
+};
+
+/** Rules and scripts, which need no device. */
+const logic = {
+  ...common,
+  displayName: 'logic',
+  testEnvironment: 'node',
+  testRegex: '/__tests__/.*(?<!\\.app)\\.test\\.js$',
+};
+
+/** The whole app, with only the device mocked. */
+const app = (platform) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/__tests__/**/*.app.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/deviceSetup.js'],
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+});
+
+module.exports = {
+  projects: [logic, app('ios'), app('android')],
+  testTimeout: 60000,
+  // Web twins run in the browser flows instead.
+  collectCoverageFrom: ['App.js', 'src/**/*.js', '!src/generated/**', '!src/**/*.web.js'],
+  coverageReporters: ['text-summary', 'html', 'json-summary'],
+  coverageThreshold: { global: { lines: 90 } },
+};
