@@ -1,15 +1,16 @@
 // GeoNames gives a town as a point, so its extent is taken as a disc of this density.
 const PEOPLE_PER_KM2 = 5000;
 const WIDEST_CITY_KM = 22;
-// A city swallows only places that are this many times smaller.
-const CITY_RATIO = 3;
+// Only a big city has quarters, and only places this many times smaller are taken for them.
+const CITY_PEOPLE = 200000;
+const CITY_RATIO = 5;
 const HAMLET_KM = 5;
 
 const radiusKm = ({ population }) =>
   Math.min(WIDEST_CITY_KM, Math.sqrt(population / PEOPLE_PER_KM2 / Math.PI));
 
 const isQuarterOf = (place, city, km) =>
-  km <= radiusKm(city) && city.population >= place.population * CITY_RATIO;
+  km <= radiusKm(city) && city.population >= Math.max(CITY_PEOPLE, place.population * CITY_RATIO);
 
 const isHamletOf = (place, seat, km) =>
   km <= HAMLET_KM &&

@@ -1,22 +1,27 @@
 const { keyBy } = require('es-toolkit');
 const { distanceKm } = require('../../src/utils/distance');
+const { correctedSites } = require('../tables/corrections');
 const { REACH_KM, townChooser } = require('./choose');
 const { placesFromGeoNames } = require('./geonames');
 const { naturalEarthCoasts } = require('./land');
 const { namesOf, readTownNames } = require('./names');
 
-/** Site id → the place that the corrections table pins as its base. */
-function pinnedBases({ sites, corrections }, placesById) {
-  const siteIds = new Set(sites.map((site) => site.id));
-  const pins = corrections.filter((row) => row.hotelBaseTownId && siteIds.has(row.siteId));
-  return new Map(
-    pins.map(({ siteId, hotelBaseTownId }) => {
-      const base = placesById[hotelBaseTownId];
-      if (!base) throw new Error(`Site ${siteId} pins ${hotelBaseTownId}, which is no known town`);
-      return [siteId, base];
-    }),
-  );
+// A base is pinned for the main location. Other components share it only if they are this close.
+const COMPONENT_BASE_KM = 50;
+
+function pinnedBase(correction, placesById) {
+  const id = correction?.hotelBaseTownId;
+  if (id && !placesById[id]) {
+    throw new Error(`Site ${correction.siteId} pins ${id} as its base, which is no known town`);
+  }
+  return placesById[id];
 }
+
+/** The text that may name a location's town. A site's name speaks only for its main location. */
+const titleOf = (location, site) =>
+  Object.values({ ...location.name })
+    .concat(location.id === site.mainLocationId ? site.names.en : [])
+    .join(' / ');
 
 /**
  * The towns of every location, and the rows of the towns in use. The second argument replaces the
@@ -31,17 +36,20 @@ function resolveTowns(
   } = {},
 ) {
   const placesById = keyBy(places, (place) => place.id);
-  const bases = pinnedBases(tables, placesById);
+  const sitesById = keyBy(correctedSites(tables), (site) => site.id);
+  const correctionsBySite = keyBy(tables.corrections, (row) => row.siteId);
   const choose = townChooser(places, coasts);
 
   const locationTowns = tables.locations.map((location) => {
-    const { town, largeTown } = choose(location);
-    const base = bases.get(location.siteId);
+    const site = sitesById[location.siteId];
+    const { town, largeTown } = choose(location, titleOf(location, site));
+    const base = pinnedBase(correctionsBySite[site.id], placesById);
+    const baseReachKm = location.id === site.mainLocationId ? REACH_KM : COMPONENT_BASE_KM;
     return {
       locationId: location.id,
       townId: town?.id ?? null,
       largeTownId: largeTown?.id ?? null,
-      baseTownId: base && distanceKm(location, base) <= REACH_KM ? base.id : null,
+      baseTownId: base && distanceKm(location, base) <= baseReachKm ? base.id : null,
     };
   });
 
