@@ -13,7 +13,7 @@ const ROMANISED = new Set(
 const SCHOLARLY_MARKS = /[\u0304\u0323\u0327\u0331]|(?<!\p{L})[‘’]|[‘’](?!\p{L})/gu;
 
 function everydaySpelling({ name, country }) {
-  const bare = name.replace(/ \(.*\)$/, '');
+  const bare = name.replace(/ \(.*\)$/, '').replaceAll("'", '’');
   if (!ROMANISED.has(country)) return bare;
   return bare.normalize('NFD').replace(SCHOLARLY_MARKS, '').normalize('NFC');
 }
