@@ -25,6 +25,7 @@ const logic = {
   ...common,
   displayName: 'logic',
   testEnvironment: 'node',
+  transform: { '\\.m?js$': 'babel-jest' },
   testRegex: '/__tests__/.*(?<!\\.app)\\.test\\.js$',
 };
 

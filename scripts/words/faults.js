@@ -1,4 +1,5 @@
-const LANGUAGES = ['en', 'fr', 'es'];
+const { LANGUAGES } = require('../../src/utils/vocabulary');
+
 const FEWEST_WORDS = 25;
 const MOST_WORDS = 50;
 const SHARED_RUN = 8;
@@ -17,7 +18,9 @@ const digitsOf = (text) =>
 const romansOf = (text) =>
   [...text.matchAll(/(?<![\p{L}.])([IVX]+)(?:e|er|ème|ᵉ)?(?![\p{L}])/gu)].map(([, numeral]) => {
     const values = [...numeral].map((letter) => ROMAN_VALUES[letter]);
-    return String(values.reduce((sum, value, at) => sum + (value < values[at + 1] ? -value : value), 0));
+    return String(
+      values.reduce((sum, value, at) => sum + (value < values[at + 1] ? -value : value), 0),
+    );
   });
 
 function lengthFaults(summary) {
@@ -40,7 +43,9 @@ function numberFaults(summary, { texts, names, facts }) {
   return [
     ...digitsOf(summary).filter((number) => !digits.has(number)),
     ...romansOf(summary).filter((number) => !anyNumber.has(number)),
-  ].map((number) => `has the number ${number}, which is in neither the official text nor the facts`);
+  ].map(
+    (number) => `has the number ${number}, which is in neither the official text nor the facts`,
+  );
 }
 
 function copyFaults(summary, { texts, names }) {

@@ -1,0 +1,63 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const { LANGUAGES } = require('../../src/utils/vocabulary');
+const { writeWhole } = require('../files');
+const { buildPictures } = require('../pictures');
+const { correctedSites } = require('../tables/corrections');
+const { findTableFaults } = require('../tables/schema');
+const { readTables, readWords } = require('../tables/store');
+const { packTables } = require('./pack');
+const { packSiteTexts, readDescriptions } = require('./siteTexts');
+
+// An untouched file keeps the bundler's cache warm.
+function writeIfChanged(file, contents) {
+  if (!fs.existsSync(file) || fs.readFileSync(file, 'utf8') !== contents)
+    writeWhole(file, contents);
+}
+
+const writeJson = (outDir, name, value) =>
+  writeIfChanged(path.join(outDir, `${name}.json`), JSON.stringify(value));
+
+/** Checks the tables and writes what src/data/index.js needs. */
+function buildCatalogue({ dataDir, outDir }) {
+  const tables = readTables(dataDir);
+  const faults = findTableFaults(tables);
+  if (faults.length) throw new Error(`The tables in ${dataDir} have faults:\n${faults.join('\n')}`);
+  const words = readWords(dataDir);
+  for (const [name, packed] of Object.entries(packTables(tables, words)))
+    writeJson(outDir, name, packed);
+  return { tables, words };
+}
+
+/** Writes everything that the app bundles, and returns what went in. */
+async function buildContent({ dataDir, contentDir, outDir, onProgress }) {
+  const { tables, words } = buildCatalogue({ dataDir, outDir });
+  const descriptions = readDescriptions(contentDir);
+  for (const language of LANGUAGES) {
+    writeJson(outDir, `texts-${language}`, packSiteTexts(tables, words, descriptions, language));
+  }
+
+  const sites = correctedSites(tables);
+  const { credits, ...pictures } = await buildPictures({
+    sites,
+    locations: tables.locations,
+    contentDir,
+    outDir: path.join(outDir, 'pictures'),
+    onProgress,
+  });
+  writeJson(outDir, 'credits', credits);
+  const loaders = sites.map(({ id }) => `${id}: () => require('./pictures/${id}.webp'),\n`);
+  writeIfChanged(
+    path.join(outDir, 'pictureFiles.js'),
+    `module.exports = {\n${loaders.join('')}};\n`,
+  );
+
+  return {
+    ...pictures,
+    siteCount: sites.length,
+    summaryCount: sites.filter(({ id }) => words[id]?.en?.summary).length,
+    descriptionCount: sites.filter(({ id }) => descriptions?.[id]?.en).length,
+  };
+}
+
+module.exports = { buildCatalogue, buildContent };

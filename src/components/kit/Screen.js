@@ -1,0 +1,77 @@
+import PropTypes from 'prop-types';
+import { StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGoTo } from '../../hooks/useGoTo';
+import { useLocale } from '../../hooks/useLocale';
+import { usePageTitle } from '../../hooks/usePageTitle';
+import { colors, sizes, text } from '../../theme';
+import IconButton from './IconButton';
+
+// Headers are large already, and at twice the size they would leave no room for the content.
+const HEADER_SCALE_LIMIT = 1.4;
+
+/** A burgundy header over a white body. A tab's first screen (`isRoot`) has a large title and no way back. */
+export default function Screen({ title, subtitle, isRoot, action, header, children }) {
+  const { t } = useLocale();
+  const goTo = useGoTo();
+  const { top } = useSafeAreaInsets();
+  usePageTitle(title);
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.header, { paddingTop: top + (isRoot ? 18 : 8) }]}>
+        <View>
+          <View style={styles.titleRow}>
+            {!isRoot && (
+              <IconButton
+                icon="chevron-back"
+                color={colors.onBrand}
+                label={t('common.back')}
+                onPress={goTo.back}
+                style={styles.back}
+              />
+            )}
+            <Text
+              role="heading"
+              maxFontSizeMultiplier={HEADER_SCALE_LIMIT}
+              style={[styles.title, !isRoot && styles.innerTitle]}
+            >
+              {title}
+            </Text>
+            {action}
+          </View>
+          {subtitle ? (
+            <Text maxFontSizeMultiplier={HEADER_SCALE_LIMIT} style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {header}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+Screen.propTypes = {
+  title: PropTypes.string.isRequired,
+  subtitle: PropTypes.string,
+  isRoot: PropTypes.bool,
+  action: PropTypes.node,
+  header: PropTypes.node,
+  children: PropTypes.node,
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  header: {
+    gap: 12,
+    paddingHorizontal: sizes.gutter,
+    paddingBottom: 16,
+    backgroundColor: colors.brand,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touch },
+  back: { marginLeft: -14 },
+  title: { ...text.header, flex: 1 },
+  innerTitle: { fontSize: text.title.fontSize },
+  subtitle: { ...text.meta, color: colors.onBrandSoft },
+});

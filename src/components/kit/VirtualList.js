@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import PropTypes from 'prop-types';
+import { useCallback, useEffect, useRef } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { sizes } from '../../theme';
+import Heading from './Heading';
+
+const keyOf = (item) => item.key;
+const typeOf = (item) => (item.heading ? 'heading' : (item.kind ?? 'row'));
+const FREE_POSITION = { disabled: true };
+
+/** Items have a `key`, and those with a `heading` are drawn here. A new `topic` starts again from the top. */
+export default function VirtualList({ items, renderRow, topic, header, empty }) {
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [topic]);
+
+  const renderItem = useCallback(
+    ({ item }) =>
+      item.heading ? <Heading title={item.heading} style={styles.heading} /> : renderRow(item),
+    [renderRow],
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={FREE_POSITION}
+      keyboardShouldPersistTaps="handled"
+      // On the web any scroll counts as a drag, the return to the top included.
+      keyboardDismissMode={Platform.select({ web: 'none', default: 'on-drag' })}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+VirtualList.propTypes = {
+  items: PropTypes.arrayOf(PropTypes.shape({ key: PropTypes.string.isRequired })).isRequired,
+  renderRow: PropTypes.func.isRequired,
+  topic: PropTypes.string,
+  header: PropTypes.element,
+  empty: PropTypes.element,
+};
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: sizes.gutter },
+  // Lets the last row scroll clear of the toast.
+  content: { paddingBottom: 72 },
+});

@@ -1,0 +1,34 @@
+import PropTypes from 'prop-types';
+
+export const styleShape = PropTypes.oneOfType([PropTypes.object, PropTypes.array]);
+
+export const namesShape = PropTypes.objectOf(PropTypes.string);
+
+export const locationShape = PropTypes.shape({
+  id: PropTypes.string.isRequired,
+  name: namesShape,
+  lat: PropTypes.number.isRequired,
+  lon: PropTypes.number.isRequired,
+});
+
+export const siteShape = PropTypes.shape({
+  id: PropTypes.number.isRequired,
+  names: namesShape.isRequired,
+  type: PropTypes.string.isRequired,
+});
+
+export const entryShape = PropTypes.shape({
+  siteId: PropTypes.number.isRequired,
+  list: PropTypes.string.isRequired,
+  visitDate: PropTypes.string,
+  note: PropTypes.string.isRequired,
+});
+
+export const optionsShape = PropTypes.arrayOf(
+  PropTypes.shape({
+    value: PropTypes.oneOfType([PropTypes.string, PropTypes.number]).isRequired,
+    label: PropTypes.string.isRequired,
+  }),
+);
+
+export const routeShape = PropTypes.shape({ params: PropTypes.object });

@@ -1,0 +1,49 @@
+import { once } from '../utils/once';
+import { createGroups } from './groups';
+import { createPlaces } from './places';
+import { createSearch } from './search';
+import { unpackSite, unpackStateParty } from './unpack';
+
+const WIDENING_RADII_KM = [100, 400, 1600, 6400, Infinity];
+
+/**
+ * The read-only catalogue over packed tables. Only `core` is read at once; places and aliases
+ * load when something first needs them.
+ */
+export function createCatalogue({ core, loadPlaces, loadAliases }) {
+  const getSite = (id) => sitesById.get(Number(id));
+  const places = once(() => createPlaces(loadPlaces(), getSite));
+  const lazyLocations = {
+    enumerable: true,
+    get() {
+      return places().locationsOf(this.id);
+    },
+  };
+  const sites = core.sites.map((row) => Object.defineProperty(unpackSite(row), 'locations', lazyLocations));
+  const sitesById = new Map(sites.map((site) => [site.id, site]));
+  const stateParties = core.stateParties.map(unpackStateParty);
+  const partiesByCode = new Map(stateParties.map((party) => [party.code, party]));
+  const nearby = (lat, lon, radiusKm) => places().nearby(lat, lon, radiusKm);
+
+  function nearestOthers(site, location, count) {
+    let others = [];
+    for (const radiusKm of WIDENING_RADII_KM) {
+      others = nearby(location.lat, location.lon, radiusKm).filter((hit) => hit.site !== site);
+      if (others.length >= count) break;
+    }
+    return others.slice(0, count);
+  }
+
+  return {
+    getMeta: () => core.meta,
+    getSite,
+    listSites: () => sites.filter((site) => !site.delisted),
+    getStateParty: (code) => partiesByCode.get(code),
+    listStateParties: () => stateParties.slice(),
+    getCriterion: (code) => core.criteria.find((criterion) => criterion.code === code),
+    nearby,
+    nearestOthers,
+    ...createGroups(sites),
+    ...createSearch({ sites, stateParties, loadAliases }),
+  };
+}

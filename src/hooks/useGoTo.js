@@ -1,0 +1,27 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+/** The app's journeys, named once. Sites and lists open in the current tab. */
+export function useGoTo() {
+  const navigation = useNavigation();
+  return useMemo(() => {
+    // A second tap that lands while the first screen slides in would open it twice.
+    const push = (name, params) =>
+      navigation.isFocused() && navigation.dispatch(StackActions.push(name, params));
+    return {
+      back: () => navigation.goBack(),
+      groups: (category) => push('Groups', { category }),
+      sites: (category, group) => push('Sites', { category, group }),
+      /** `context` is `{ country, locationId }`: what the user was looking at. */
+      site: (siteId, context) => push('Site', { siteId, ...context }),
+      components: (siteId) => push('Components', { siteId }),
+      entry: (list, siteId) => push('Entry', { list, siteId }),
+      progress: () => push('Progress'),
+      about: () => push('About'),
+      photoCredits: () => push('PhotoCredits'),
+      explore: () => navigation.navigate('ExploreTab', { screen: 'Explore', pop: true }),
+      siteOnMap: (siteId) =>
+        navigation.navigate('MapTab', { screen: 'Map', params: { siteId }, pop: true }),
+    };
+  }, [navigation]);
+}

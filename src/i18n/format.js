@@ -1,0 +1,53 @@
+import { addDays, joinDate, splitDate, utcNoonOf } from '../utils/calendarDate';
+import { MILES_PER_KM } from '../utils/distance';
+import { once } from '../utils/once';
+
+const LOCALES = { en: 'en-GB', fr: 'fr', es: 'es' };
+const A_MONDAY = '2024-01-01';
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Numbers, distances and calendar dates in one language. Formatters are slow to make on a phone, so each is made once. */
+export function createFormat(language, unit) {
+  function numbers(options) {
+    const formatter = once(() => new Intl.NumberFormat(LOCALES[language], options));
+    return (value) => formatter().format(value);
+  }
+  function dates(options) {
+    const formatter = once(
+      () => new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone: 'UTC' }),
+    );
+    return (date) => formatter().format(utcNoonOf(date));
+  }
+
+  const whole = numbers({ maximumFractionDigits: 0 });
+  const tenths = numbers({ maximumFractionDigits: 1 });
+  const fine = numbers({ maximumFractionDigits: 2 });
+  const tiny = numbers({ maximumSignificantDigits: 2 });
+  const month = dates({ year: 'numeric', month: 'long' });
+  const day = dates({ year: 'numeric', month: 'long', day: 'numeric' });
+  const shortMonth = dates({ month: 'short' });
+  const weekday = dates({ weekday: 'short' });
+  // French writes the first of the month as an ordinal.
+  const ordinalFirst = (written) =>
+    language === 'fr' ? written.replace(/^1(?=\s)/, '1er') : written;
+  const shortDay = dates({ month: 'short', day: 'numeric' });
+
+  return {
+    number: whole,
+    share: (count, total) => `${whole(count)} / ${whole(total)}`,
+    distance(km) {
+      const value = unit === 'mi' ? km * MILES_PER_KM : km;
+      return `${value < 10 ? tenths(value) : whole(value)}${NO_BREAK_SPACE}${unit}`;
+    },
+    area(hectares) {
+      const written = hectares < 1 ? tiny(hectares) : (hectares < 1000 ? fine : whole)(hectares);
+      return `${written}${NO_BREAK_SPACE}ha`;
+    },
+    /** A day, a month or a year, as far as the date goes. */
+    date: (date) =>
+      [String, month, (full) => ordinalFirst(day(full))][splitDate(date).length - 1](date),
+    shortDay: (date) => ordinalFirst(shortDay(date)),
+    monthName: (number) => shortMonth(joinDate(2024, number)),
+    weekdaysFromMonday: () => [0, 1, 2, 3, 4, 5, 6].map((days) => weekday(addDays(A_MONDAY, days))),
+  };
+}

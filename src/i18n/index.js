@@ -1,0 +1,26 @@
+import './pluralRules';
+import { createInstance } from 'i18next';
+import { LANGUAGES } from '../utils/vocabulary';
+import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import { frenchAt, frenchOf } from './french';
+
+export const LANGUAGE_NAMES = { en: 'English', fr: 'Français', es: 'Español' };
+
+export const i18n = createInstance();
+
+i18n.init({
+  resources: { en: { translation: en }, fr: { translation: fr }, es: { translation: es } },
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // Values go into Text, never into markup.
+  interpolation: { escapeValue: false },
+});
+i18n.services.formatter.add('frenchAt', frenchAt);
+i18n.services.formatter.add('frenchOf', frenchOf);
+
+/** For 'system', the first of the device's languages that the app speaks. */
+export const resolveLanguage = (choice, deviceLanguages) =>
+  [choice, ...deviceLanguages].find((language) => LANGUAGES.includes(language)) ?? 'en';

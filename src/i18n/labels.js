@@ -1,0 +1,70 @@
+import { getCriterion, getSite, getStateParty } from '../data';
+import { townRelation } from '../utils/hotelPlaces';
+import { coordinatesText } from '../utils/coordinates';
+import { nightsOf } from '../utils/stay';
+import { NO_STATE_PARTY } from '../utils/vocabulary';
+
+/** Short facts on one line, without those that are missing. */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** What the app calls sites, groups, places and stays, in one language. */
+export function createLabels({ t, language, format }) {
+  const country = (code) =>
+    code === NO_STATE_PARTY
+      ? t('group.noStateParty')
+      : (getStateParty(code)?.names[language] ?? code);
+
+  const GROUP_TITLES = {
+    stateParty: country,
+    year: (year) => t('group.year', { year }),
+    region: (region) => t(`region.${region}`),
+    criterion: (code) => t('group.criterion', { code }),
+    type: (type) => t(`type.${type}`),
+    danger: () => t('category.danger'),
+    delisted: () => t('category.delisted'),
+  };
+
+  /** "In Albi", "Near Uji", "63 km from Abancay", or that the place is remote. */
+  function whereabouts(location) {
+    const { relation, town, km } = townRelation(location);
+    return t(
+      `place.${relation}`,
+      town && { town: town.names[language], distance: format.distance(km) },
+    );
+  }
+
+  return {
+    country,
+    whereabouts,
+    group: (category, key) => GROUP_TITLES[category](key),
+    criterion: (code) => getCriterion(code).label[language],
+    site: (siteId) =>
+      getSite(siteId)?.names[language] ??
+      `${t('site.missing')} (${t('site.number', { id: siteId })})`,
+    location: (location) =>
+      location.name?.[language] ??
+      (location.town ? whereabouts(location) : coordinatesText(location)),
+
+    /** Up to three countries by name. Of more, two and a count, led by `first` if it is among them. */
+    countries({ stateParties }, first) {
+      if (!stateParties.length) return country(NO_STATE_PARTY);
+      const codes = stateParties.includes(first)
+        ? [...new Set([first, ...stateParties])]
+        : stateParties;
+      if (codes.length <= 3) return codes.map(country).join(', ');
+      return `${codes.slice(0, 2).map(country).join(', ')} +${codes.length - 2}`;
+    },
+
+    party: ({ adults, childAges, rooms }) =>
+      [
+        t('hotel.adultCount', { count: adults }),
+        childAges.length > 0 && t('hotel.childCount', { count: childAges.length }),
+        rooms > 1 && t('hotel.roomCount', { count: rooms }),
+      ]
+        .filter(Boolean)
+        .join(', '),
+    stay: ({ checkIn, checkOut }) =>
+      t('hotel.dates', { from: format.shortDay(checkIn), to: format.date(checkOut) }),
+    nights: (dates) => t('hotel.nights', { count: nightsOf(dates) }),
+  };
+}

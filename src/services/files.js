@@ -1,0 +1,19 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export async function shareFile({ name, text }) {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+}
+
+/** The file that the user picks, not yet read, or null when they cancel. */
+export async function pickFile() {
+  // Any type, because Android hides JSON files that were saved under another.
+  const { canceled, assets } = await getDocumentAsync({ type: '*/*' });
+  if (canceled) return null;
+  const file = new File(assets[0].uri);
+  return { size: assets[0].size ?? file.size, readBytes: () => file.bytes() };
+}

@@ -1,0 +1,16 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+const DOWNLOAD_GRACE_MS = 60000;
+
+export async function shareFile({ name, text }) {
+  const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
+}
+
+export async function pickFile() {
+  const { canceled, assets } = await getDocumentAsync({ type: '*/*', base64: false });
+  if (canceled) return null;
+  const [{ file }] = assets;
+  return { size: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
+}

@@ -1,0 +1,38 @@
+import { colors } from './colors';
+
+export { colors, typeColors } from './colors';
+
+export const radii = { small: 8, button: 12, field: 14, card: 16, sheet: 20, round: 999 };
+
+export const sizes = { gutter: 16, touch: 44, thumbnail: 76, column: 560 };
+
+export const text = {
+  header: { fontSize: 28, fontWeight: '700', color: colors.onBrand },
+  title: { fontSize: 22, fontWeight: '700', color: colors.brand },
+  section: { fontSize: 16, fontWeight: '600', color: colors.text },
+  label: { fontSize: 15, fontWeight: '600', color: colors.heading },
+  input: { fontSize: 16, color: colors.heading },
+  body: { fontSize: 15, lineHeight: 22, color: colors.text },
+  meta: { fontSize: 13, color: colors.muted },
+  link: { fontSize: 13, fontWeight: '600', color: colors.brand },
+  badge: { fontSize: 11, fontWeight: '600' },
+  caption: { fontSize: 11, color: colors.muted },
+  flag: { fontSize: 24, color: colors.heading },
+};
+
+export const shadows = {
+  soft: { boxShadow: `0 1px 4px ${colors.shadow}` },
+  floating: { boxShadow: `0 2px 10px ${colors.shadowStrong}` },
+};
+
+export const card = {
+  backgroundColor: colors.surface,
+  borderRadius: radii.card,
+  borderWidth: 1,
+  borderColor: colors.hairline,
+  ...shadows.soft,
+};
+
+export const divided = { borderBottomWidth: 1, borderBottomColor: colors.hairline };
+
+export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' };

@@ -1,0 +1,19 @@
+export const LANGUAGES = ['en', 'fr', 'es'];
+export const SITE_TYPES = ['cultural', 'natural', 'mixed'];
+export const CRITERIA = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x'];
+export const REGIONS = [
+  'africa',
+  'arab_states',
+  'asia_pacific',
+  'europe_north_america',
+  'latin_america_caribbean',
+];
+
+/** The state-party group of a site that has none. Only Jerusalem is such a site. */
+export const NO_STATE_PARTY = 'jerusalem';
+
+export const LISTS = ['visited', 'wish'];
+export const UNITS = ['km', 'mi'];
+export const NEAR_RADII_KM = [50, 100, 250, 500];
+export const MAP_FILTERS = ['all', 'visited', 'wish', 'danger'];
+export const VISITED_ORDERS = ['date', 'name', 'country'];
