@@ -79,4 +79,4 @@ function findCreditedPhotos(contentDir, siteIds) {
   return { photos, problems };
 }
 
-module.exports = { creditFaults, findCreditedPhotos };
+module.exports = { creditFaults, findCreditedPhotos, readCredits };

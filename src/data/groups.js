@@ -1,6 +1,4 @@
-import { NO_STATE_PARTY } from '../utils/vocabulary';
-
-const ONE_GROUP = ['all'];
+import { NO_STATE_PARTY, ONE_GROUP } from '../utils/vocabulary';
 
 const KEYS_OF_SITE = new Map([
   ['stateParty', (site) => (site.stateParties.length ? site.stateParties : [NO_STATE_PARTY])],
@@ -8,8 +6,8 @@ const KEYS_OF_SITE = new Map([
   ['region', (site) => [site.region]],
   ['criterion', (site) => site.criteria],
   ['type', (site) => [site.type]],
-  ['danger', (site) => (site.inDanger ? ONE_GROUP : [])],
-  ['delisted', () => ONE_GROUP],
+  ['danger', (site) => (site.inDanger ? [ONE_GROUP] : [])],
+  ['delisted', () => [ONE_GROUP]],
 ]);
 
 /** The keys of the groups that hold a site, within one category. */
@@ -36,8 +34,13 @@ export function createGroups(sites) {
 
   function listByGroup(category, key) {
     const isOneGroup = category === 'danger' || category === 'delisted';
-    return groupsOf(category).get(isOneGroup ? ONE_GROUP[0] : String(key))?.slice() ?? [];
+    return groupsOf(category).get(isOneGroup ? ONE_GROUP : String(key))?.slice() ?? [];
   }
 
-  return { groupsOf, listByGroup };
+  function yearSpan() {
+    const years = [...groupsOf('year').keys()];
+    return { from: Math.min(...years), to: Math.max(...years) };
+  }
+
+  return { groupsOf, listByGroup, yearSpan };
 }

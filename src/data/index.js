@@ -17,6 +17,7 @@ export const {
   prepareSearch,
   search,
   searchStateParties,
+  yearSpan,
 } = createCatalogue({
   core,
   loadPlaces: () => require('../generated/places.json'),

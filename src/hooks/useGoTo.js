@@ -14,7 +14,7 @@ export function useGoTo() {
       sites: (category, group) => push('Sites', { category, group }),
       /** `context` is `{ country, locationId }`: what the user was looking at. */
       site: (siteId, context) => push('Site', { siteId, ...context }),
-      components: (siteId) => push('Components', { siteId }),
+      components: (siteId, country) => push('Components', { siteId, country }),
       entry: (list, siteId) => push('Entry', { list, siteId }),
       progress: () => push('Progress'),
       about: () => push('About'),

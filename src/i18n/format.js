@@ -25,7 +25,7 @@ export function createFormat(language, unit) {
   const tiny = numbers({ maximumSignificantDigits: 2 });
   const month = dates({ year: 'numeric', month: 'long' });
   const day = dates({ year: 'numeric', month: 'long', day: 'numeric' });
-  const shortMonth = dates({ month: 'short' });
+  const monthAlone = { short: dates({ month: 'short' }), long: dates({ month: 'long' }) };
   const weekday = dates({ weekday: 'short' });
   // French writes the first of the month as an ordinal.
   const ordinalFirst = (written) =>
@@ -47,7 +47,8 @@ export function createFormat(language, unit) {
     date: (date) =>
       [String, month, (full) => ordinalFirst(day(full))][splitDate(date).length - 1](date),
     shortDay: (date) => ordinalFirst(shortDay(date)),
-    monthName: (number) => shortMonth(joinDate(2024, number)),
+    monthNames: (length) =>
+      Array.from({ length: 12 }, (_, at) => monthAlone[length](joinDate(2024, at + 1))),
     weekdaysFromMonday: () => [0, 1, 2, 3, 4, 5, 6].map((days) => weekday(addDays(A_MONDAY, days))),
   };
 }

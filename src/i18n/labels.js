@@ -7,6 +7,8 @@ import { NO_STATE_PARTY } from '../utils/vocabulary';
 /** Short facts on one line, without those that are missing. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
+export const creditLine = ({ author, licence }) => [author, licence].filter(Boolean).join(', ');
+
 /** What the app calls sites, groups, places and stays, in one language. */
 export function createLabels({ t, language, format }) {
   const country = (code) =>
@@ -36,6 +38,7 @@ export function createLabels({ t, language, format }) {
   return {
     country,
     whereabouts,
+    fromMain: (km) => t('place.fromMain', { distance: format.distance(km) }),
     group: (category, key) => GROUP_TITLES[category](key),
     criterion: (code) => getCriterion(code).label[language],
     site: (siteId) =>

@@ -1,8 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { bookableParty, DEFAULT_PARTY } from '../utils/stay';
-import { LANGUAGES, MAP_FILTERS, NEAR_RADII_KM, UNITS, VISITED_ORDERS } from '../utils/vocabulary';
-
-export const LANGUAGE_CHOICES = ['system', ...LANGUAGES];
+import {
+  LANGUAGE_CHOICES,
+  MAP_FILTERS,
+  NEAR_RADII_KM,
+  UNITS,
+  VISITED_ORDERS,
+} from '../utils/vocabulary';
 
 const oneOf = (choices) => (value) => (choices.includes(value) ? value : undefined);
 

@@ -4,7 +4,7 @@ export { colors, typeColors } from './colors';
 
 export const radii = { small: 8, button: 12, field: 14, card: 16, sheet: 20, round: 999 };
 
-export const sizes = { gutter: 16, touch: 44, thumbnail: 76, column: 560 };
+export const sizes = { gutter: 16, touch: 44, thumbnail: 76, tabBar: 56, column: 560 };
 
 export const text = {
   header: { fontSize: 28, fontWeight: '700', color: colors.onBrand },
@@ -36,3 +36,13 @@ export const card = {
 export const divided = { borderBottomWidth: 1, borderBottomColor: colors.hairline };
 
 export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' };
+
+export const field = {
+  ...text.input,
+  minHeight: sizes.touch + 4,
+  padding: 12,
+  borderRadius: radii.field,
+  borderWidth: 1,
+  borderColor: colors.outline,
+  backgroundColor: colors.surface,
+};

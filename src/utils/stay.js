@@ -43,3 +43,9 @@ export function bookableParty({ adults = DEFAULT_PARTY.adults, childAges, rooms 
     rooms: clamp(rooms, 1, adultCount),
   };
 }
+
+/** Whether a day can be tapped: while a stay awaits its end, no day past the longest stay can. */
+export function isPickable({ checkIn, checkOut }, day) {
+  const last = checkIn && !checkOut ? lastCheckOut(checkIn) : addDays(lastBookableDay(), -1);
+  return day >= today() && day <= last;
+}

@@ -1,4 +1,5 @@
 export const LANGUAGES = ['en', 'fr', 'es'];
+export const LANGUAGE_CHOICES = ['system', ...LANGUAGES];
 export const SITE_TYPES = ['cultural', 'natural', 'mixed'];
 export const CRITERIA = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x'];
 export const REGIONS = [
@@ -11,6 +12,9 @@ export const REGIONS = [
 
 /** The state-party group of a site that has none. Only Jerusalem is such a site. */
 export const NO_STATE_PARTY = 'jerusalem';
+
+/** The key of the only group of the `danger` and `delisted` categories. */
+export const ONE_GROUP = 'all';
 
 export const LISTS = ['visited', 'wish'];
 export const UNITS = ['km', 'mi'];

@@ -32,3 +32,9 @@ export const optionsShape = PropTypes.arrayOf(
 );
 
 export const routeShape = PropTypes.shape({ params: PropTypes.object });
+
+/** Where to look for a hotel: a location, or a town chosen from around it. */
+export const placeShape = PropTypes.shape({
+  location: locationShape.isRequired,
+  town: PropTypes.shape({ names: namesShape }),
+});

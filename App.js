@@ -1,0 +1,26 @@
+import { Provider } from 'react-redux';
+import AppFrame from './src/components/app/AppFrame';
+import ErrorBoundary from './src/components/app/ErrorBoundary';
+import LocaleProvider from './src/components/app/LocaleProvider';
+import ToastHost from './src/components/app/ToastHost';
+import WishQuestion from './src/components/lists/WishQuestion';
+import { useStartedStore } from './src/hooks/useStartedStore';
+import Navigation from './src/navigation/Navigation';
+
+export default function App() {
+  const store = useStartedStore();
+  if (!store) return null;
+  return (
+    <Provider store={store}>
+      <LocaleProvider>
+        <AppFrame>
+          <ErrorBoundary>
+            <Navigation />
+            <WishQuestion />
+            <ToastHost />
+          </ErrorBoundary>
+        </AppFrame>
+      </LocaleProvider>
+    </Provider>
+  );
+}

@@ -1,0 +1,8 @@
+import PropTypes from 'prop-types';
+import { LocaleContext, useLocaleValue } from '../../hooks/useLocale';
+
+export default function LocaleProvider({ children }) {
+  return <LocaleContext value={useLocaleValue()}>{children}</LocaleContext>;
+}
+
+LocaleProvider.propTypes = { children: PropTypes.node };

@@ -1,0 +1,67 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { useLocale } from '../../hooks/useLocale';
+import { useToastLines } from '../../hooks/useToastLines';
+import { colors, radii, shadows, sizes, text } from '../../theme';
+import TextButton from '../kit/TextButton';
+
+function ToastBody() {
+  const { t } = useLocale();
+  const { notice, removal, undo } = useToastLines();
+  if (!notice && !removal) return null;
+  return (
+    <View role="alert" aria-live="polite" style={styles.toast}>
+      {notice && <Text style={styles.message}>{notice}</Text>}
+      {removal && (
+        <View style={styles.line}>
+          <Text numberOfLines={2} style={[styles.message, styles.removal]}>
+            {removal}
+          </Text>
+          <TextButton label={t('common.undo')} onPress={undo} labelStyle={styles.undo} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const CONFIG = { lines: () => <ToastBody /> };
+
+/** The store decides what the toast says and for how long. */
+export default function ToastHost() {
+  const { notice, removal } = useToastLines();
+  const bottomOffset = useSafeAreaInsets().bottom + sizes.tabBar + 8;
+  const message = notice ?? removal;
+
+  useEffect(() => {
+    if (message)
+      Toast.show({
+        type: 'lines',
+        position: 'bottom',
+        autoHide: false,
+        swipeable: false,
+        bottomOffset,
+      });
+    else Toast.hide();
+    // VoiceOver has no live regions.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message, bottomOffset]);
+
+  return <Toast config={CONFIG} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    ...shadows.floating,
+    alignSelf: 'stretch',
+    marginHorizontal: 12,
+    paddingHorizontal: sizes.gutter,
+    borderRadius: radii.button,
+    backgroundColor: colors.toast,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  message: { ...text.body, paddingVertical: 12, color: colors.onBrand },
+  removal: { flex: 1, paddingVertical: 0, marginVertical: 12 },
+  undo: { ...text.section, color: colors.brandTint },
+});

@@ -1,0 +1,49 @@
+import PropTypes from 'prop-types';
+import { useMemo } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { nearestOthers } from '../../data';
+import { useLocale } from '../../hooks/useLocale';
+import { sizes, text } from '../../theme';
+import { locationInContext } from '../../utils/hotelPlaces';
+import Heading from '../kit/Heading';
+import { siteShape } from '../kit/shapes';
+import SiteRow from '../site/SiteRow';
+
+const COUNT = 3;
+
+/** Measured from the component that the user came for. */
+export default function NearestSites({ site, country, locationId }) {
+  const { t, format, labels } = useLocale();
+  const from = useMemo(
+    () => locationInContext(site, { country, locationId }),
+    [site, country, locationId],
+  );
+  const others = useMemo(() => nearestOthers(site, from, COUNT), [site, from]);
+  return (
+    <>
+      <Heading title={t('site.nearest')} style={styles.inset} />
+      {site.locations.length > 1 && (
+        <Text style={styles.from}>{t('site.nearestFrom', { place: labels.location(from) })}</Text>
+      )}
+      {others.map((other) => (
+        <SiteRow
+          key={other.site.id}
+          site={other.site}
+          locationId={other.location.id}
+          highlight={t('place.away', { distance: format.distance(other.distanceKm) })}
+        />
+      ))}
+    </>
+  );
+}
+
+NearestSites.propTypes = {
+  site: siteShape.isRequired,
+  country: PropTypes.string,
+  locationId: PropTypes.string,
+};
+
+const styles = StyleSheet.create({
+  inset: { marginHorizontal: sizes.gutter },
+  from: { ...text.meta, marginHorizontal: sizes.gutter, marginTop: -6 },
+});

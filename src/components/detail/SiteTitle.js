@@ -1,0 +1,62 @@
+import PropTypes from 'prop-types';
+import { StyleSheet, Text, View } from 'react-native';
+import { groupKeysOf } from '../../data';
+import { useGoTo } from '../../hooks/useGoTo';
+import { useLocale } from '../../hooks/useLocale';
+import { text } from '../../theme';
+import { flagOf } from '../../utils/flag';
+import { siteShape } from '../kit/shapes';
+import TextButton from '../kit/TextButton';
+import SiteBadges from '../site/SiteBadges';
+
+/** The name, the popular names, and links to the site's countries and region. */
+export default function SiteTitle({ site, names = [], landmarks = [] }) {
+  const { t, language, labels, countryRank } = useLocale();
+  const goTo = useGoTo();
+  const countries = [...groupKeysOf(site, 'stateParty')].sort(
+    (a, b) => countryRank(a) - countryRank(b),
+  );
+  return (
+    <View style={styles.box}>
+      <Text role="heading" selectable style={text.title}>
+        {site.names[language]}
+      </Text>
+      {names.length > 0 && (
+        <Text style={styles.aside}>{t('site.alsoKnownAs', { names: names.join(', ') })}</Text>
+      )}
+      {landmarks.length > 0 && (
+        <Text style={styles.aside}>{t('site.includes', { names: landmarks.join(', ') })}</Text>
+      )}
+      <SiteBadges site={site} />
+      <View style={styles.links}>
+        {countries.map((code) => (
+          <TextButton
+            key={code}
+            role="link"
+            aria-label={labels.country(code)}
+            label={[flagOf(code), labels.country(code)].join(' ').trim()}
+            onPress={() => goTo.sites('stateParty', code)}
+          />
+        ))}
+        <TextButton
+          role="link"
+          icon="earth-outline"
+          label={labels.group('region', site.region)}
+          onPress={() => goTo.sites('region', site.region)}
+        />
+      </View>
+    </View>
+  );
+}
+
+SiteTitle.propTypes = {
+  site: siteShape.isRequired,
+  names: PropTypes.arrayOf(PropTypes.string),
+  landmarks: PropTypes.arrayOf(PropTypes.string),
+};
+
+const styles = StyleSheet.create({
+  box: { gap: 4 },
+  aside: { ...text.meta, lineHeight: 18 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, marginTop: -4 },
+});

@@ -1,0 +1,43 @@
+import PropTypes from 'prop-types';
+import { StyleSheet, Text, View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale';
+import { text } from '../../theme';
+import Chip from '../kit/Chip';
+import Heading from '../kit/Heading';
+import { siteShape } from '../kit/shapes';
+
+/** In which of a transboundary site's countries the user saw it. */
+export default function CountriesField({ site, seen = [], onChange }) {
+  const { t, labels, countryRank } = useLocale();
+  const toggle = (code) =>
+    onChange(seen.includes(code) ? seen.filter((other) => other !== code) : [...seen, code]);
+  return (
+    <>
+      <Heading title={t('entry.countries')} />
+      <Text style={text.meta}>{t('entry.countriesHint')}</Text>
+      <View style={styles.chips}>
+        {[...site.stateParties]
+          .sort((a, b) => countryRank(a) - countryRank(b))
+          .map((code) => (
+            <Chip
+              key={code}
+              role="checkbox"
+              label={labels.country(code)}
+              selected={seen.includes(code)}
+              onPress={() => toggle(code)}
+            />
+          ))}
+      </View>
+    </>
+  );
+}
+
+CountriesField.propTypes = {
+  site: siteShape.isRequired,
+  seen: PropTypes.arrayOf(PropTypes.string),
+  onChange: PropTypes.func.isRequired,
+};
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginTop: 4 },
+});

@@ -1,0 +1,92 @@
+import PropTypes from 'prop-types';
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useEntryItems } from '../../hooks/useEntryItems';
+import { useGoTo } from '../../hooks/useGoTo';
+import { useLocale } from '../../hooks/useLocale';
+import { usePref } from '../../hooks/usePref';
+import { useStorageState } from '../../hooks/useStorageState';
+import { sizes } from '../../theme';
+import { VISITED_ORDERS } from '../../utils/vocabulary';
+import Button from '../kit/Button';
+import EmptyState from '../kit/EmptyState';
+import NoMatch from '../kit/NoMatch';
+import SearchField from '../kit/SearchField';
+import { entryShape } from '../kit/shapes';
+import SortButton from '../kit/SortButton';
+import VirtualList from '../kit/VirtualList';
+import EntryRow from './EntryRow';
+import ProgressCard from './ProgressCard';
+import StorageWarning from './StorageWarning';
+
+const FILTER_FROM = 9;
+
+const renderRow = ({ entry, country }) => <EntryRow entry={entry} country={country} />;
+
+export default function EntryList({ list, entries }) {
+  const { t } = useLocale();
+  const goTo = useGoTo();
+  const { isLoaded } = useStorageState();
+  const [visitedOrder, setVisitedOrder] = usePref('visitedOrder');
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+  const isVisited = list === 'visited';
+  const items = useEntryItems(entries, isVisited ? visitedOrder : 'country', query);
+  const count = Object.keys(entries).length;
+  const hasFilter = count >= FILTER_FROM || typed !== '';
+
+  const header = (
+    <View style={styles.header}>
+      <StorageWarning style={styles.block} />
+      {hasFilter && (
+        <View style={styles.block}>
+          <SearchField label={t('lists.filter')} value={typed} onChange={setTyped} />
+        </View>
+      )}
+      {isVisited && count > 0 && typed === '' && (
+        <View style={styles.block}>
+          <ProgressCard />
+        </View>
+      )}
+      {isVisited && count > 1 && (
+        <View style={styles.sort}>
+          <SortButton orders={VISITED_ORDERS} order={visitedOrder} onChange={setVisitedOrder} />
+        </View>
+      )}
+    </View>
+  );
+
+  const empty =
+    count > 0 ? (
+      <NoMatch text={query} onClear={() => setTyped('')} />
+    ) : (
+      <EmptyState
+        icon={isVisited ? 'checkmark-circle-outline' : 'heart-outline'}
+        title={t('lists.empty')}
+        message={t(`lists.emptyHint.${list}`)}
+      >
+        <Button label={t('lists.goExplore')} onPress={goTo.explore} />
+      </EmptyState>
+    );
+
+  // Lists that are not read yet must not look empty.
+  return (
+    <VirtualList
+      items={items}
+      renderRow={renderRow}
+      header={header}
+      empty={isLoaded ? empty : undefined}
+    />
+  );
+}
+
+EntryList.propTypes = {
+  list: PropTypes.string.isRequired,
+  entries: PropTypes.objectOf(entryShape).isRequired,
+};
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: sizes.gutter },
+  block: { marginTop: 12 },
+  sort: { alignItems: 'flex-end' },
+});

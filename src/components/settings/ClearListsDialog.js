@@ -1,0 +1,31 @@
+import PropTypes from 'prop-types';
+import { useList } from '../../hooks/useList';
+import { useLocale } from '../../hooks/useLocale';
+import Dialog from '../kit/Dialog';
+
+export default function ClearListsDialog({ hasExportFailed, onExport, onClear, onClose }) {
+  const { t } = useLocale();
+  const visited = t('clear.visited', { count: Object.keys(useList('visited')).length });
+  const wish = t('clear.wish', { count: Object.keys(useList('wish')).length });
+  return (
+    <Dialog
+      icon="trash-outline"
+      title={t('clear.title')}
+      message={t('clear.message', { visited, wish })}
+      details={hasExportFailed ? [t('export.failed'), t('export.failedHint')] : []}
+      actions={[
+        { label: t('clear.exportFirst'), onPress: onExport },
+        { label: t('clear.confirm'), onPress: onClear },
+        { label: t('common.cancel'), look: 'plain', onPress: onClose },
+      ]}
+      onClose={onClose}
+    />
+  );
+}
+
+ClearListsDialog.propTypes = {
+  hasExportFailed: PropTypes.bool.isRequired,
+  onExport: PropTypes.func.isRequired,
+  onClear: PropTypes.func.isRequired,
+  onClose: PropTypes.func.isRequired,
+};

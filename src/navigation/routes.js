@@ -1,0 +1,76 @@
+import { getSite, groupsOf } from '../data';
+import { SITE_ORDERS } from '../data/ordering';
+import { LISTS, SITE_TYPES } from '../utils/vocabulary';
+
+const GROUPED_CATEGORIES = ['stateParty', 'year', 'region', 'criterion'];
+
+const hasSite = ({ siteId }) => Boolean(getSite(siteId));
+const isAbsentOr = (choices, value) => value === undefined || choices.includes(value);
+
+/**
+ * Every screen: how to load it, its web address, and which params it accepts. A screen's code
+ * runs only when it first opens.
+ */
+export const ROUTES = {
+  Explore: { path: '', load: () => require('../screens/ExploreScreen') },
+  Map: {
+    path: '',
+    load: () => require('../screens/MapScreen'),
+    accepts: (params) => params.siteId === undefined || hasSite(params),
+  },
+  NearMe: { path: '', load: () => require('../screens/NearMeScreen') },
+  MyLists: {
+    path: '',
+    load: () => require('../screens/MyListsScreen'),
+    accepts: ({ list }) => isAbsentOr(LISTS, list),
+  },
+  Settings: { path: '', load: () => require('../screens/SettingsScreen') },
+  Groups: {
+    path: 'by/:category',
+    load: () => require('../screens/GroupListScreen'),
+    accepts: ({ category }) => GROUPED_CATEGORIES.includes(category),
+  },
+  Sites: {
+    path: 'by/:category/:group',
+    load: () => require('../screens/SiteListScreen'),
+    accepts: ({ category, group, order, type }) =>
+      groupsOf(category).has(group) &&
+      isAbsentOr(Object.keys(SITE_ORDERS), order) &&
+      isAbsentOr(['all', ...SITE_TYPES], type),
+  },
+  Site: { path: 'site/:siteId', load: () => require('../screens/SiteScreen'), accepts: hasSite },
+  Components: {
+    path: 'site/:siteId/components',
+    load: () => require('../screens/ComponentsScreen'),
+    accepts: hasSite,
+  },
+  Entry: {
+    path: 'site/:siteId/entry/:list',
+    load: () => require('../screens/EntryScreen'),
+    accepts: (params) => hasSite(params) && LISTS.includes(params.list),
+  },
+  Progress: { path: 'progress', load: () => require('../screens/ProgressScreen') },
+  About: { path: 'about', load: () => require('../screens/AboutScreen') },
+  PhotoCredits: { path: 'about/photos', load: () => require('../screens/PhotoCreditsScreen') },
+};
+
+const BROWSING = ['Groups', 'Sites', 'Site', 'Components', 'Entry'];
+
+/** The first screen of each tab is its root. */
+export const TABS = [
+  { name: 'ExploreTab', id: 'explore', icon: 'compass', screens: ['Explore', ...BROWSING] },
+  { name: 'MapTab', id: 'map', icon: 'map', screens: ['Map', ...BROWSING] },
+  { name: 'NearTab', id: 'near', icon: 'navigate', screens: ['NearMe', ...BROWSING] },
+  {
+    name: 'ListsTab',
+    id: 'lists',
+    icon: 'bookmarks',
+    screens: ['MyLists', 'Progress', ...BROWSING],
+  },
+  {
+    name: 'SettingsTab',
+    id: 'settings',
+    icon: 'settings',
+    screens: ['Settings', 'About', 'PhotoCredits'],
+  },
+];

@@ -1,0 +1,51 @@
+import { KeyboardAvoidingView } from 'react-native';
+import EntryForm from '../components/entry/EntryForm';
+import EmptyState from '../components/kit/EmptyState';
+import Screen from '../components/kit/Screen';
+import { routeShape } from '../components/kit/shapes';
+import TextButton from '../components/kit/TextButton';
+import StorageWarning from '../components/lists/StorageWarning';
+import { useEntry } from '../hooks/useEntry';
+import { useGoTo } from '../hooks/useGoTo';
+import { useLocale } from '../hooks/useLocale';
+import { useStorageState } from '../hooks/useStorageState';
+import { styles } from '../styles/EntryScreen_styles';
+
+export default function EntryScreen({ route }) {
+  const { list, siteId } = route.params;
+  const { t, labels } = useLocale();
+  const goTo = useGoTo();
+  const { entry, edit } = useEntry(list, siteId);
+  const { isLoaded } = useStorageState();
+
+  function body() {
+    // An edit made now could replace a stored date or note that the user cannot see yet.
+    if (!isLoaded) return <StorageWarning style={styles.warning} />;
+    return entry ? (
+      <EntryForm entry={entry} onEdit={edit} />
+    ) : (
+      <EmptyState icon="bookmark-outline" title={t('entry.gone')} />
+    );
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Screen
+        title={t(`entry.title.${list}`)}
+        subtitle={labels.site(siteId)}
+        action={
+          <TextButton
+            label={t('common.done')}
+            onPress={goTo.back}
+            style={styles.done}
+            labelStyle={styles.doneLabel}
+          />
+        }
+      >
+        {body()}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+EntryScreen.propTypes = { route: routeShape.isRequired };

@@ -1,0 +1,59 @@
+import PropTypes from 'prop-types';
+import { useCallback } from 'react';
+import Button from '../components/kit/Button';
+import EmptyState from '../components/kit/EmptyState';
+import Screen from '../components/kit/Screen';
+import { routeShape } from '../components/kit/shapes';
+import VirtualList from '../components/kit/VirtualList';
+import GroupProgress from '../components/site/GroupProgress';
+import SiteFilters from '../components/site/SiteFilters';
+import SiteRow from '../components/site/SiteRow';
+import { useLocale } from '../hooks/useLocale';
+import { useSiteItems } from '../hooks/useSiteItems';
+
+// The filters are route params, so they are part of the list's address on the web.
+export default function SiteListScreen({ route, navigation }) {
+  const { category, group, order = 'name', type = 'all', onlyUnvisited = false } = route.params;
+  const { t, labels } = useLocale();
+  const { items, emptiedBy } = useSiteItems({ category, group, order, type, onlyUnvisited });
+  const country = category === 'stateParty' ? group : undefined;
+  const renderRow = useCallback(({ site }) => <SiteRow site={site} country={country} />, [country]);
+
+  return (
+    <Screen
+      title={labels.group(category, group)}
+      subtitle={category === 'criterion' ? labels.criterion(group) : undefined}
+      header={<GroupProgress category={category} group={group} />}
+    >
+      <VirtualList
+        items={items}
+        renderRow={renderRow}
+        header={
+          <SiteFilters
+            type={type}
+            order={order}
+            onlyUnvisited={onlyUnvisited}
+            onChange={navigation.setParams}
+          />
+        }
+        empty={
+          <EmptyState
+            icon={emptiedBy === 'type' ? 'funnel-outline' : 'trophy-outline'}
+            title={emptiedBy === 'type' ? t(`sites.noneOfType.${type}`) : t('sites.allVisited')}
+          >
+            <Button
+              look="outlined"
+              label={t('common.clearFilter')}
+              onPress={() => navigation.setParams({ type: undefined, onlyUnvisited: undefined })}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
+
+SiteListScreen.propTypes = {
+  route: routeShape.isRequired,
+  navigation: PropTypes.shape({ setParams: PropTypes.func.isRequired }).isRequired,
+};

@@ -1,0 +1,3 @@
+export async function openSystemSettings() {
+  throw new Error('A page cannot open the browser’s settings');
+}
