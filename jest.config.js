@@ -12,12 +12,13 @@ const ES_MODULES = [
   'internmap',
   'kdbush',
   'react-redux',
+  'standard-navigation',
   'supercluster',
 ];
 
 const common = {
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')}))`],
-  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dist/'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/build/(?!fixture/)'],
 };
 
 /** Rules and scripts, which need no device. */
@@ -29,7 +30,7 @@ const logic = {
   testRegex: '/__tests__/.*(?<!\\.app)\\.test\\.js$',
 };
 
-/** The whole app, with only the device mocked. */
+/** The whole app on the small fixture, with only the device mocked. */
 const app = (platform) => ({
   ...common,
   displayName: platform,
@@ -38,6 +39,7 @@ const app = (platform) => ({
   testMatch: ['<rootDir>/__tests__/**/*.app.test.js'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/deviceSetup.js'],
   moduleNameMapper: {
+    '^\\.\\./generated/(.*)$': '<rootDir>/build/fixture/$1',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
@@ -45,6 +47,7 @@ const app = (platform) => ({
 
 module.exports = {
   projects: [logic, app('ios'), app('android')],
+  globalSetup: '<rootDir>/__tests__/support/buildFixture.js',
   testTimeout: 60000,
   // Web twins run in the browser flows instead.
   collectCoverageFrom: ['App.js', 'src/**/*.js', '!src/generated/**', '!src/**/*.web.js'],

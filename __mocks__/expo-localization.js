@@ -1,0 +1,3 @@
+const { device } = require('../__tests__/support/device');
+
+exports.useLocales = () => device.languages.map((languageCode) => ({ languageCode }));

@@ -1,0 +1,81 @@
+// Drives the whole app as a user would.
+import storage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import App from '../../App';
+import { device } from './device';
+import { fillStorage } from './entries';
+
+export { device, screen, storage, within };
+export { anEntry } from './entries';
+
+/** Lets promises, timers and frames run. */
+export async function wait(ms = 100) {
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+/** Starts the app on what the device holds, plus any `entries` and `prefs`. */
+export async function launch(stored = {}) {
+  fillStorage(storage, stored);
+  render(<App />);
+  await wait();
+}
+
+export async function restart() {
+  screen.unmount();
+  jest.clearAllTimers();
+  await launch();
+}
+
+/** Presses an element, or the one that shows a text. */
+export async function tap(target) {
+  fireEvent.press(target.props ? target : screen.getByText(target));
+  await wait();
+}
+
+export const tapRole = (role, name) => tap(screen.getByRole(role, { name }));
+
+export const openTab = (name) => tapRole('tab', name);
+
+export async function type(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label, { exact: true }), text);
+  await wait();
+}
+
+export const row = (siteId) => within(screen.getByTestId(`site-row-${siteId}`));
+
+export const tick = (siteId) => tap(row(siteId).getByRole('checkbox'));
+
+export const openRow = (siteId) => tap(row(siteId).getAllByRole('button')[0]);
+
+/** The ids of the site rows in view, top to bottom. The list reuses rows, so their order in the tree says nothing. */
+export function shownSiteIds() {
+  const indexOf = (element) =>
+    element.props.index ?? (element.parent ? indexOf(element.parent) : 0);
+  return screen
+    .queryAllByTestId(/^site-row-/)
+    .sort((a, b) => indexOf(a) - indexOf(b))
+    .map((element) => Number(element.props.testID.replace('site-row-', '')));
+}
+
+export async function openSite(siteId, name) {
+  await type('Site, country or town', name);
+  await openRow(siteId);
+}
+
+export async function setConnected(isConnected) {
+  device.isConnected = isConnected;
+  await act(async () =>
+    device.connectionListeners.forEach((listener) => listener({ isConnected })),
+  );
+}
+
+export async function setAppState(state) {
+  await act(async () => device.appStateListeners.forEach((listener) => listener(state)));
+  await wait();
+}
+
+export const storedEntries = () =>
+  [...storage.rows]
+    .filter(([key]) => key.startsWith('entry/'))
+    .map(([, text]) => JSON.parse(text).value);

@@ -1,0 +1,30 @@
+/** The phone that the mocks in __mocks__ play. Tests set it up, and read what the app did to it. */
+const device = {};
+
+function resetDevice() {
+  Object.assign(device, {
+    languages: ['en'],
+    isConnected: true,
+    connectionListeners: new Set(),
+    appStateListeners: new Set(),
+    /** 'undetermined', 'granted' or 'denied', and what the user answers when asked. */
+    permission: 'undetermined',
+    permissionAnswer: 'granted',
+    permissionPrompts: 0,
+    isLocationOn: true,
+    /** `{ latitude, longitude }`, or null for a fix that never comes. */
+    position: null,
+    hasBrowser: true,
+    openedUrls: [],
+    files: new Map(),
+    sharedFiles: [],
+    /** `{ bytes, size }`, or null when the user cancels the picker. */
+    pickedFile: null,
+    fileReads: 0,
+    extra: { feedbackEmail: 'feedback@guide.example', hasMapsKey: { android: false, ios: false } },
+  });
+}
+
+resetDevice();
+
+module.exports = { device, resetDevice };
