@@ -258,6 +258,7 @@ describe('a new site', () => {
     };
     const countries = (fields) => locationsOf(add(fields), 1900).map((row) => row.stateParty);
     expect(countries(serial)).toEqual(['IN', 'BT']);
+    expect(add(serial).notesOn(1900)).toContain('1900-1 IN, 1900-2 BT');
     expect(countries({ ...serial, coordinates: { lat: 27, lon: 90 } })).toEqual(['BT', 'IN']);
   });
 

@@ -113,6 +113,7 @@ describe('HTML', () => {
     ['<ul><li><a href="//x">Ann</a></li><li>Bo</li></ul><style>p{}</style>', 'Ann Bo'],
     ['Unknown<span style="display: none;">Unknown</span>', 'Unknown'],
     ['&amp;amp; &lt;i&gt;', '&amp; <i>'],
+    ['Old\tTown\0', 'Old Town'],
     ['<p> </p>', null],
     [null, null],
   ])('%s reads %s', (html, text) => expect(plainLine(html)).toBe(text));

@@ -58,6 +58,11 @@ function mergeSite(ours, ourLocations, { record, note, ...context }) {
     );
     return [];
   }
+  const guessed = locations.slice(ourLocations.length).filter((row) => row.stateParty);
+  if (facts.stateParties.length > 1 && guessed.length) {
+    const list = guessed.map((row) => `${row.id} ${row.stateParty}`).join(', ');
+    note(`an atlas gave these countries, so confirm any near a border: ${list}.`);
+  }
   if (absent.length) {
     note(`the export lacks ${absent.map((row) => row.id).join(', ')}, which we keep.`);
   }

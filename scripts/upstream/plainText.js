@@ -20,6 +20,9 @@ const plainText = (html) =>
     .normalize('NFC')
     .trim() || null;
 
-const plainLine = (html) => plainText(html)?.replace(/\s+/g, ' ') ?? null;
+const plainLine = (html) =>
+  plainText(html)
+    ?.replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim() || null;
 
 module.exports = { plainLine, plainText };
