@@ -2,6 +2,7 @@
 const { LANGUAGES } = require('../../src/utils/vocabulary');
 const { correctedSites } = require('../tables/corrections');
 const { rankNames } = require('./nameOrder');
+const { packAliases } = require('./packAliases');
 
 /** [en, fr, es], without the trailing names that English stands in for. */
 function packNames({ en, fr, es }) {
@@ -71,26 +72,6 @@ function packPlaces({ sites, locations, towns, locationTowns }) {
       );
       return [lat, lon, siteId, id, stateParty, name ? packNames(name) : 0, ...nearTowns];
     }),
-  };
-}
-
-function packAliases({ sites, stateParties }, words) {
-  const aliasesIn = (own, language) => [
-    ...(own[language]?.names ?? []),
-    ...(own[language]?.landmarks ?? []),
-  ];
-  const siteAliases = sites.map(({ id }) => [
-    id,
-    LANGUAGES.map((language) => aliasesIn(words[id] ?? {}, language)),
-  ]);
-  return {
-    sites: Object.fromEntries(siteAliases.filter(([, aliases]) => aliases.flat().length)),
-    stateParties: Object.fromEntries(
-      stateParties.map(({ code, otherNames }) => [
-        code,
-        LANGUAGES.map((language) => otherNames[language]),
-      ]),
-    ),
   };
 }
 

@@ -1,0 +1,135 @@
+// Reads a query as it was typed, then more and more loosely until something convincing turns up.
+import { MAX_QUERY_LENGTH, wordsOf } from '../../utils/text';
+import { matchTerms } from './match';
+import { termOf, WEIGHT, withCorrections, withSpacings } from './terms';
+
+const CONVINCING_SCORE = 0.75;
+// A match that lacks a generic word is noise unless it comes this close to the best one.
+const PARTIAL_SHARE = 0.8;
+const FIRST_SCREEN = 5;
+// These bound the work on pasted text.
+const MOST_DOUBTFUL_WORDS = 3;
+const MOST_WORDS_TO_REGROUP = 6;
+
+const SITE_TYPOS = { whole: 4, start: 5 };
+// Stricter, or "Bali" would offer Mali and "Paris" Pakistan.
+const COUNTRY_TYPOS = { whole: 5, start: 7 };
+
+const byScore = (a, b) => b.score - a.score || a.entry.order - b.entry.order;
+const isComplete = (match) => !match.isPartial;
+const isConvincing = (match) => match.score >= CONVINCING_SCORE;
+
+function firstOfEachEntry(matches) {
+  const seen = new Set();
+  return matches.filter(({ entry }) => !seen.has(entry) && seen.add(entry));
+}
+
+/** The matches of several readings of one query, best first. */
+function rank(readings, index) {
+  const all = readings.flatMap((terms) => (terms.length ? matchTerms(terms, index) : [])).sort(byScore);
+  const matches = readings.length > 1 ? firstOfEachEntry(all) : all;
+  return matches.filter(
+    (match) => isComplete(match) || match.score >= matches[0].score * PARTIAL_SHARE,
+  );
+}
+
+/** Readings with two neighbours as one word: "stonehenge" for "stone henge". */
+function rejoinings(terms, index) {
+  if (terms.length > MOST_WORDS_TO_REGROUP) return [];
+  const readings = [];
+  for (let at = 1; at < terms.length; at += 1) {
+    const typed = terms[at - 1].typed + terms[at].typed;
+    if (!index.hasWordFrom(typed)) continue;
+    readings.push([...terms.slice(0, at - 1), termOf(typed, true, index), ...terms.slice(at + 1)]);
+  }
+  return readings;
+}
+
+/** The terms that a slip may be in: those that match nothing, or else the rarest. */
+function doubtfulOf(terms, index) {
+  const long = terms.filter((term) => !term.isShort);
+  const unknown = long.filter((term) => !term.forms.length);
+  if (unknown.length) return unknown.length <= MOST_DOUBTFUL_WORDS ? unknown : [];
+  const commonness = (term) => index.holdersOf(term.word).length;
+  return long.sort((a, b) => commonness(a) - commonness(b)).slice(0, MOST_DOUBTFUL_WORDS);
+}
+
+/** The whole query as one word, for a space in the wrong place: "machup icchu". */
+function runTogether(terms, index) {
+  if (terms.length < 2 || terms.length > MOST_WORDS_TO_REGROUP) return [];
+  return [withSpacings(termOf(terms.map((term) => term.typed).join(''), true, index), index)];
+}
+
+const findAsTyped = (terms, index) => rank([terms, ...rejoinings(terms, index)], index);
+
+/** Exact matches in any spacing, then those with a typo. */
+function find(terms, index, shortestTypos) {
+  const asTyped = findAsTyped(terms, index);
+  if (asTyped.some(isConvincing) || asTyped.filter(isComplete).length > FIRST_SCREEN) return asTyped;
+
+  const doubtful = doubtfulOf(terms, index);
+  const isDoubtful = (at) => doubtful.includes(terms[at]);
+  const spaced = terms.map((term, at) => (isDoubtful(at) ? withSpacings(term, index) : term));
+  const asOneWord = runTogether(terms, index);
+  const respaced = rank([spaced, asOneWord], index);
+  const exact = firstOfEachEntry([...asTyped, ...respaced].sort(byScore));
+  if (exact.some(isConvincing)) return exact;
+
+  const mend = (term) => withCorrections(term, index, shortestTypos);
+  const mended = spaced.map((term, at) => (isDoubtful(at) ? mend(term) : term));
+  const guesses = rank([mended, asOneWord.map(mend)], index);
+  const sure = exact.filter(isComplete);
+  const all = firstOfEachEntry([...sure, ...[...exact, ...guesses].sort(byScore)]);
+  return sure.length ? all.slice(0, sure.length + FIRST_SCREEN) : all;
+}
+
+/** The last resort: one word of the query is in none of the site's names. */
+function findWithoutOneWord(terms, index) {
+  const main = terms.filter((term) => term.weight > WEIGHT.little);
+  const unknown = main.filter((term) => !term.forms.length);
+  if (main.length < 2 || unknown.length > 1) return [];
+  const suspects = main.length > MOST_WORDS_TO_REGROUP ? doubtfulOf(terms, index) : main;
+  const readings = (unknown.length ? unknown : suspects)
+    .map((stray) => terms.filter((term) => term !== stray))
+    .filter((rest) => rest.some((term) => term.weight === WEIGHT.main && !term.isShort));
+  return rank(readings, index).filter(isConvincing);
+}
+
+function termsOf(text, index) {
+  const words = text.length > MAX_QUERY_LENGTH ? [] : wordsOf(text);
+  if (words.length) index.finish();
+  return words.map((word, at) => termOf(word, at === words.length - 1, index));
+}
+
+const isBarelyBegun = (term) => term.isShort && term.weight > WEIGHT.little;
+
+function matchSites(terms, index) {
+  // The first letters of a next word are too few to doubt the words before them.
+  if (terms.length > 1 && isBarelyBegun(terms[terms.length - 1])) {
+    const asTyped = findAsTyped(terms, index);
+    if (asTyped.length) return asTyped;
+    const earlier = findAsTyped(terms.slice(0, -1), index).filter(isConvincing);
+    if (earlier.length) return earlier;
+  }
+  const matches = find(terms, index, SITE_TYPOS);
+  return matches.length ? matches : findWithoutOneWord(terms, index);
+}
+
+export function findSites(index, text) {
+  const terms = termsOf(text, index);
+  if (!terms.length) return [];
+  return matchSites(terms, index)
+    .filter((match) => !match.isVague)
+    .map(({ entry, reason }) => ({
+      site: entry.row,
+      via: reason && { kind: reason.source.via, text: reason.text },
+    }));
+}
+
+export function findStateParties(index, text) {
+  const terms = termsOf(text, index);
+  if (!terms.length) return [];
+  return find(terms, index, COUNTRY_TYPOS)
+    .filter((match) => isComplete(match) || isConvincing(match))
+    .map(({ entry }) => entry.row);
+}

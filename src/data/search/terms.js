@@ -1,0 +1,92 @@
+// A term is a typed word with the forms that it may take in a label, best first. A form's `needle`
+// opens with a space, and ends with one unless the rest of the word may follow.
+import { anySpacing, LITTLE_WORDS, spellOut, withoutUmlautE } from '../../utils/text';
+import { FILLER_WORDS, GENERIC_WORDS, otherNumbersOf, synonymsOf } from './lexicon';
+import { correctionsOf, correctionsOfDoubling } from './typos';
+
+const QUALITY = { whole: 1, variant: 0.88, start: 0.7, wholeTypo: 0.65, startTypo: 0.45 };
+/** How much a term counts towards a match. */
+export const WEIGHT = { main: 1, generic: 0.5, little: 0.1 };
+// One or two letters start so many words that, alone, they count only in the names on a row.
+const SHORTEST_START = 3;
+const SHORTEST_WITH_UMLAUT = 5;
+const SHORTEST_RUN_TOGETHER = 4;
+
+const wholeForm = (word, quality) => ({ word, needle: ` ${word} `, quality });
+const startForm = (start, quality) => ({ start, needle: ` ${start}`, quality });
+
+function withForms(term, more) {
+  const forms = [...term.forms, ...more].sort((a, b) => b.quality - a.quality);
+  return { ...term, forms, formsOffRow: forms };
+}
+
+/** `isLast` says that the word may be unfinished, so that "la" can be the start of "lake". */
+export function termOf(typed, isLast, index) {
+  const word = spellOut(typed);
+  // A last "sto" is as likely the start of Stonehenge as short for Santo.
+  const best = isLast && word !== typed ? QUALITY.start : QUALITY.whole;
+  const forms = index.has(word) ? [wholeForm(word, best)] : [];
+  if (LITTLE_WORDS.has(typed) || FILLER_WORDS.has(typed)) {
+    if (isLast) forms.push(startForm(typed, QUALITY.start));
+    return { typed, word, forms, formsOffRow: [], isShort: true, weight: WEIGHT.little };
+  }
+
+  const plain = word.length < SHORTEST_WITH_UMLAUT ? word : withoutUmlautE(word);
+  const otherNumbers = otherNumbersOf(word);
+  const variantQuality = Math.min(best, QUALITY.variant);
+  for (const variant of [plain, ...otherNumbers, ...synonymsOf(word)]) {
+    if (variant !== word && index.has(variant)) forms.push(wholeForm(variant, variantQuality));
+  }
+  for (const start of plain === word ? [typed] : [typed, plain]) {
+    if (index.has(start) || index.hasWordFrom(start)) forms.push(startForm(start, QUALITY.start));
+  }
+  const isGeneric = GENERIC_WORDS.has(word) || otherNumbers.some((one) => GENERIC_WORDS.has(one));
+  const isShort = typed.length < SHORTEST_START;
+  return {
+    typed,
+    word,
+    forms,
+    formsOffRow: isShort ? forms.filter((form) => !form.start) : forms,
+    isShort,
+    weight: isGeneric ? WEIGHT.generic : WEIGHT.main,
+  };
+}
+
+/** Adds the spaced forms of a run-together word: " taj mahal" for "tajmahal". */
+export function withSpacings(term, index) {
+  if (term.typed.length < SHORTEST_RUN_TOGETHER || term.weight !== WEIGHT.main) return term;
+  const spellings = new Set([
+    term.typed,
+    term.typed.replace(/^mt/, 'mount'),
+    term.typed.replace(/^mt/, 'mont').replace('st', 'saint'),
+  ]);
+  const needles = new Set();
+  for (const letters of spellings) {
+    const holders = index.entries.filter((entry) => entry.joined.includes(letters));
+    if (!holders.length) continue;
+    const pattern = anySpacing(letters);
+    for (const { spaced } of holders) {
+      const found = pattern.exec(spaced)?.[0];
+      if (found?.includes(' ', 1)) needles.add(found);
+    }
+  }
+  const forms = [...needles].flatMap((needle) => {
+    const word = needle.split(' ')[1];
+    return [
+      { word, needle: `${needle} `, quality: QUALITY.variant },
+      { word, needle, quality: QUALITY.start },
+    ];
+  });
+  return forms.length ? withForms(term, forms) : term;
+}
+
+/** Adds the forms that are one typo away, given the shortest whole and unfinished words to mend. */
+export function withCorrections(term, index, shortest) {
+  const { typed } = term;
+  if (typed.length < shortest.whole || term.weight === WEIGHT.little) return term;
+  const near = correctionsOf(typed, index);
+  const forms = (near.length || term.forms.length ? near : correctionsOfDoubling(typed, index))
+    .filter(({ isWhole }) => isWhole || typed.length >= shortest.start)
+    .map(({ word, isWhole }) => wholeForm(word, isWhole ? QUALITY.wholeTypo : QUALITY.startTypo));
+  return forms.length ? withForms(term, forms) : term;
+}
