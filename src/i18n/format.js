@@ -28,9 +28,8 @@ export function createFormat(language, unit) {
   const monthAlone = { short: dates({ month: 'short' }), long: dates({ month: 'long' }) };
   const weekday = dates({ weekday: 'short' });
   // French writes the first of the month as an ordinal.
-  const ordinalFirst = (written) =>
-    language === 'fr' ? written.replace(/^1(?=\s)/, '1er') : written;
-  const shortDay = dates({ month: 'short', day: 'numeric' });
+  const ordinalFirst = (written) => (language === 'fr' ? written.replace(/^1\b/, '1er') : written);
+  const dayAndMonth = dates({ month: 'long', day: 'numeric' });
 
   return {
     number: whole,
@@ -46,7 +45,11 @@ export function createFormat(language, unit) {
     /** A day, a month or a year, as far as the date goes. */
     date: (date) =>
       [String, month, (full) => ordinalFirst(day(full))][splitDate(date).length - 1](date),
-    shortDay: (date) => ordinalFirst(shortDay(date)),
+    /** The first day of a range, without what the last day repeats. */
+    rangeStart: (first, last) =>
+      ordinalFirst(
+        first.slice(0, 7) === last.slice(0, 7) ? String(splitDate(first)[2]) : dayAndMonth(first),
+      ),
     monthNames: (length) =>
       Array.from({ length: 12 }, (_, at) => monthAlone[length](joinDate(2024, at + 1))),
     weekdaysFromMonday: () => [0, 1, 2, 3, 4, 5, 6].map((days) => weekday(addDays(A_MONDAY, days))),

@@ -67,7 +67,7 @@ export function createLabels({ t, language, format }) {
         .filter(Boolean)
         .join(', '),
     stay: ({ checkIn, checkOut }) =>
-      t('hotel.dates', { from: format.shortDay(checkIn), to: format.date(checkOut) }),
+      t('hotel.dates', { from: format.rangeStart(checkIn, checkOut), to: format.date(checkOut) }),
     nights: (dates) => t('hotel.nights', { count: nightsOf(dates) }),
   };
 }

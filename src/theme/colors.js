@@ -16,7 +16,7 @@ export const colors = {
 
   surface: '#FFFFFF',
   sunken: '#F4F2F2',
-  scrim: 'rgba(0, 0, 0, 0.5)',
+  scrim: 'rgba(0, 0, 0, 0.55)',
   shadow: 'rgba(0, 0, 0, 0.08)',
   shadowStrong: 'rgba(0, 0, 0, 0.22)',
   toast: '#262626',

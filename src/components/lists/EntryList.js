@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEntryItems } from '../../hooks/useEntryItems';
 import { useGoTo } from '../../hooks/useGoTo';
@@ -10,6 +10,7 @@ import { sizes } from '../../theme';
 import { VISITED_ORDERS } from '../../utils/vocabulary';
 import Button from '../kit/Button';
 import EmptyState from '../kit/EmptyState';
+import Heading from '../kit/Heading';
 import NoMatch from '../kit/NoMatch';
 import SearchField from '../kit/SearchField';
 import { entryShape } from '../kit/shapes';
@@ -35,6 +36,11 @@ export default function EntryList({ list, entries }) {
   const count = Object.keys(entries).length;
   const hasFilter = count >= FILTER_FROM || typed !== '';
 
+  // The sort button shares a line with the first heading.
+  const hasSort = isVisited && items.length > 0;
+  const firstHeading = hasSort ? items[0].heading : undefined;
+  const rows = useMemo(() => (firstHeading ? items.slice(1) : items), [items, firstHeading]);
+
   const header = (
     <View style={styles.header}>
       <StorageWarning style={styles.block} />
@@ -48,10 +54,10 @@ export default function EntryList({ list, entries }) {
           <ProgressCard />
         </View>
       )}
-      {isVisited && count > 1 && (
-        <View style={styles.sort}>
+      {hasSort && (
+        <Heading title={firstHeading ?? t('count.sites', { count: items.length })}>
           <SortButton orders={VISITED_ORDERS} order={visitedOrder} onChange={setVisitedOrder} />
-        </View>
+        </Heading>
       )}
     </View>
   );
@@ -72,7 +78,7 @@ export default function EntryList({ list, entries }) {
   // Lists that are not read yet must not look empty.
   return (
     <VirtualList
-      items={items}
+      items={rows}
       renderRow={renderRow}
       header={header}
       empty={isLoaded ? empty : undefined}
@@ -88,5 +94,4 @@ EntryList.propTypes = {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: sizes.gutter },
   block: { marginTop: 12 },
-  sort: { alignItems: 'flex-end' },
 });

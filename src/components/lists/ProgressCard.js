@@ -29,7 +29,7 @@ export default function ProgressCard() {
         </Text>
       </View>
       {progress.uncounted > 0 && (
-        <Text style={text.meta}>{t('lists.uncounted', { count: progress.uncounted })}</Text>
+        <Text style={styles.uncounted}>{t('lists.uncounted', { count: progress.uncounted })}</Text>
       )}
       {orderedGroups('region', locale).map((region) => {
         const count = progress.countIn('region', region);
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   total: text.input,
+  uncounted: { ...text.meta, marginBottom: 6 },
   count: { ...text.header, color: colors.brand },
   region: { justifyContent: 'center', gap: 4, paddingVertical: 4 },
   regionLine: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },

@@ -1,0 +1,87 @@
+import { packSiteTexts } from '../../scripts/content/siteTexts';
+import { findTableFaults } from '../../scripts/tables/schema';
+import { findSummaryFaults } from '../../scripts/words/faults';
+import { fixtureTables } from '../support/catalogues';
+
+describe('the schema check', () => {
+  test.each([
+    ['an area of 0', ({ sites }) => (sites[0].areaHa = 0), /areaHa/],
+    ['markup in a name', ({ sites }) => (sites[0].names.en = 'The <i>Puszta</i>'), /names\.en/],
+    ['an unknown field', ({ sites }) => (sites[0].colour = 'red'), /colour/],
+    ['a latitude past the pole', ({ locations }) => (locations[0].lat = 91), /lat/],
+    ['a repeated location id', ({ locations }) => locations.push(locations[0]), /stands twice/],
+    [
+      'an unknown country',
+      ({ sites }) => (sites[0].stateParties = ['ZZ']),
+      /unknown state party ZZ/,
+    ],
+    [
+      'another site’s main location',
+      ({ sites }) => (sites[0].mainLocationId = '76-1'),
+      /main location/,
+    ],
+    ['danger with no open period', ({ sites }) => (sites[0].inDanger = true), /danger periods/],
+    ['a wrong total', ({ meta }) => (meta.siteCount += 1), /meta counts/],
+    ['a missing town', ({ towns }) => towns.pop(), /unknown location or town/],
+  ])('names %s', (name, damage, fault) => {
+    const tables = fixtureTables();
+    expect(findTableFaults(tables)).toEqual([]);
+    damage(tables);
+    expect(findTableFaults(tables).join()).toMatch(fault);
+  });
+});
+
+describe('the summary check', () => {
+  const filler = (count, stem) =>
+    Array.from({ length: count }, (_, at) => stem + 'x'.repeat(at)).join(' ');
+  const official =
+    'It was raised in 1631 by one two three four five six seven masons, over 1,500 days.';
+
+  function faultsOf(english) {
+    const { sites, locations } = fixtureTables();
+    const words = {
+      252: {
+        en: { summary: english },
+        fr: { summary: filler(30, 'fr') },
+        es: { summary: filler(30, 'es') },
+      },
+    };
+    return findSummaryFaults({
+      sites: sites.filter(({ id }) => id === 252),
+      locations,
+      words,
+      descriptions: { 252: { en: official } },
+    });
+  }
+
+  test('passes numbers from the official text or the facts, however they are grouped', () => {
+    expect(
+      faultsOf(`Begun in 1631, built in 1 500 days and listed in 1983, ${filler(20, 'a')}.`),
+    ).toEqual([]);
+  });
+
+  test.each([
+    [undefined, /no summary/],
+    [filler(24, 'a'), /under 25/],
+    [filler(51, 'a'), /over 50/],
+    [filler(30, 'fr'), /repeats/],
+    [`One. Two. Three ${filler(25, 'a')}.`, /3 sentences/],
+    [`Begun in 1632, ${filler(25, 'a')}.`, /number 1632/],
+    [`Du XIIe siècle, ${filler(25, 'a')}.`, /number 12/],
+    [`By one two three four five six seven ${filler(25, 'a')}.`, /shares/],
+  ])('finds fault %#', (summary, fault) => {
+    expect(faultsOf(summary).join()).toMatch(fault);
+  });
+});
+
+test('a description that a correction skips gives way to the English one', () => {
+  const tables = {
+    sites: [{ id: 1 }, { id: 2 }],
+    corrections: [{ siteId: 1, skipDescriptions: ['es'] }],
+  };
+  const descriptions = { 1: { en: 'Right', es: 'De otro sitio' }, 2: { en: 'Two', es: 'Dos' } };
+  expect(packSiteTexts(tables, {}, descriptions, 'es')).toEqual({
+    1: { description: 'Right' },
+    2: { description: 'Dos' },
+  });
+});

@@ -1,0 +1,11 @@
+import { packTables } from '../../scripts/content/pack';
+import { FIXTURE_DATA_DIR } from '../../scripts/paths';
+import { readTables, readWords } from '../../scripts/tables/store';
+import { createCatalogue } from '../../src/data/catalogue';
+
+export const fixtureTables = () => readTables(FIXTURE_DATA_DIR);
+
+export function catalogueOf(tables) {
+  const { core, places, aliases } = packTables(tables, readWords(FIXTURE_DATA_DIR));
+  return createCatalogue({ core, loadPlaces: () => places, loadAliases: () => aliases });
+}
