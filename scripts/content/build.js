@@ -6,6 +6,7 @@ const { buildPictures } = require('../pictures');
 const { correctedSites } = require('../tables/corrections');
 const { findTableFaults } = require('../tables/schema');
 const { readTables, readWords } = require('../tables/store');
+const { buildLand } = require('./land');
 const { packTables } = require('./pack');
 const { packSiteTexts, readDescriptions } = require('./siteTexts');
 
@@ -36,6 +37,8 @@ async function buildContent({ dataDir, contentDir, outDir, onProgress }) {
   for (const language of LANGUAGES) {
     writeJson(outDir, `texts-${language}`, packSiteTexts(tables, words, descriptions, language));
   }
+
+  buildLand({ locations: tables.locations, outDir });
 
   const sites = correctedSites(tables);
   const { credits, ...pictures } = await buildPictures({

@@ -1,12 +1,31 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLocale } from '../../hooks/useLocale';
 import { radii } from '../../theme';
 import { siteShape } from '../kit/shapes';
-import SitePicture from '../site/SitePicture';
+import MapFrame from './MapFrame';
+import SiteLocator from './SiteLocator';
 
-export default function MiniMap({ site }) {
-  return <SitePicture siteId={site.id} style={styles.map} />;
+/** Every component of a site, as a picture: touches pass through it to the page. */
+function MiniMap({ site }) {
+  const { t, language } = useLocale();
+  return (
+    <MapFrame
+      accessible
+      role="img"
+      aria-label={t('map.of', { name: site.names[language] })}
+      testID="mini-map"
+      style={styles.map}
+    >
+      {(size) => <SiteLocator site={site} size={size} />}
+    </MapFrame>
+  );
 }
 
 MiniMap.propTypes = { site: siteShape.isRequired };
 
-const styles = StyleSheet.create({ map: { height: 180, borderRadius: radii.card } });
+export default memo(MiniMap);
+
+const styles = StyleSheet.create({
+  map: { height: 180, borderRadius: radii.card, pointerEvents: 'none' },
+});
