@@ -57,7 +57,7 @@ test('clusters lead down to a marker, its card and its site', async ({ page, out
   await page.getByTestId('map').click({ position: { x: 20, y: 20 } });
   await expect(card(page)).toBeHidden();
 
-  await page.reload();
+  await visit(page, '/map');
   await expect(control(page, 'radio', 'Visited')).toBeChecked();
   expect(outsideRequests).toEqual([]);
 });

@@ -4,7 +4,12 @@ import { useLocale } from '../../hooks/useLocale';
 import { radii } from '../../theme';
 import { siteShape } from '../kit/shapes';
 import MapFrame from './MapFrame';
-import SiteLocator from './SiteLocator';
+
+// Loaded once the frame has a size, so that the site's first screenful does not wait for the map libraries.
+function renderLocator(site, size) {
+  const SiteLocator = require('./SiteLocator').default;
+  return <SiteLocator site={site} size={size} />;
+}
 
 /** Every component of a site, as a picture: touches pass through it to the page. */
 function MiniMap({ site }) {
@@ -17,7 +22,7 @@ function MiniMap({ site }) {
       testID="mini-map"
       style={styles.map}
     >
-      {(size) => <SiteLocator site={site} size={size} />}
+      {(size) => renderLocator(site, size)}
     </MapFrame>
   );
 }

@@ -42,14 +42,13 @@ export default function MovingLayer({ camera, size, onCameraChange, onPress, chi
     <GestureDetector gesture={controls.gesture}>
       <View collapsable={false} testID="plain-map" style={StyleSheet.absoluteFill}>
         <MapSurface
+          transform={transformBetween(camera, shown)}
           onStep={controls.step}
           onZoom={controls.zoom}
           onZoomEnd={settle}
           onPress={onPress}
         >
-          <View style={[styles.layer, { transform: transformBetween(camera, shown) }]}>
-            {children}
-          </View>
+          {children}
         </MapSurface>
       </View>
     </GestureDetector>
@@ -63,5 +62,3 @@ MovingLayer.propTypes = {
   onPress: PropTypes.func.isRequired,
   children: PropTypes.node,
 };
-
-const styles = StyleSheet.create({ layer: { flex: 1, pointerEvents: 'box-none' } });
