@@ -37,6 +37,7 @@ async function visit(page, address, { entries = [], prefs = {} } = {}) {
   ];
   if (rows.length) {
     await page.goto('/metadata.json');
+    await page.evaluate(() => localStorage.clear());
     await page.evaluate(
       (all) =>
         all.forEach(([key, value]) =>

@@ -16,4 +16,12 @@ function findContentDir() {
   return candidates.find((dir) => fs.existsSync(dir)) ?? null;
 }
 
-module.exports = { ROOT, DATA_DIR, GENERATED_DIR, FIXTURE_DATA_DIR, FIXTURE_GENERATED_DIR, DOWNLOAD_DIR, findContentDir };
+module.exports = {
+  ROOT,
+  DATA_DIR,
+  GENERATED_DIR,
+  FIXTURE_DATA_DIR,
+  FIXTURE_GENERATED_DIR,
+  DOWNLOAD_DIR,
+  findContentDir,
+};

@@ -1,29 +1,19 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { colors } from '../theme';
 import { addresses } from './addresses';
-import { ROUTES, TABS } from './routes';
+import { TABS } from './routes';
 import TabBar from './TabBar';
+import TabStack, { OWN_HEADERS } from './TabStack';
 
 const Tabs = createBottomTabNavigator();
-const Stack = createNativeStackNavigator();
 
 const THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.surface },
 };
-const OWN_HEADERS = { headerShown: false };
 const OWN_TITLES = { enabled: false };
-
-const renderStack = (screens) => (
-  <Stack.Navigator screenOptions={OWN_HEADERS}>
-    {screens.map((name) => (
-      <Stack.Screen key={name} name={name} getComponent={() => ROUTES[name].load().default} />
-    ))}
-  </Stack.Navigator>
-);
 
 export default function Navigation() {
   return (
@@ -39,7 +29,7 @@ export default function Navigation() {
       >
         {TABS.map(({ name, screens }) => (
           <Tabs.Screen key={name} name={name}>
-            {() => renderStack(screens)}
+            {() => <TabStack screens={screens} />}
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>

@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import Icon from '../components/kit/Icon';
 import Touchable from '../components/kit/Touchable';
 import { useLocale } from '../hooks/useLocale';
-import { colors, sizes, text } from '../theme';
+import { colors, scaleLimit, sizes, text } from '../theme';
 import { TABS } from './routes';
 
 /** Tabs are as wide as their labels need, so that five fit at 320 points in every language. */
@@ -25,7 +25,7 @@ export default function TabBar({ state, navigation, insets }) {
         return (
           <Touchable key={id} role="tab" aria-selected={selected} onPress={open} style={styles.tab}>
             <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
-            <Text maxFontSizeMultiplier={1.1} style={[text.badge, { color }]}>
+            <Text {...scaleLimit(1.1)} style={[text.badge, { color }]}>
               {t(`tabs.${id}`)}
             </Text>
           </Touchable>

@@ -22,6 +22,9 @@ export const addresses = {
   getStateFromPath(address, config) {
     const state = getStateFromPath(address.replace(/^.*?\?(?=\/)/, ''), config);
     const route = state && findFocusedRoute(state);
-    return route && (ROUTES[route.name]?.accepts?.(route.params ?? {}) ?? true) ? state : undefined;
+    if (!route || ROUTES[route.name]?.accepts?.(route.params ?? {}) === false) return undefined;
+    // The navigator writes this path back to the address bar as it stands.
+    route.path = address;
+    return state;
   },
 };

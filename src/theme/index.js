@@ -46,3 +46,9 @@ export const field = {
   borderColor: colors.outline,
   backgroundColor: colors.surface,
 };
+
+/** Props that cap how far a text follows the phone's text size. The browser tests read the same cap. */
+export const scaleLimit = (most) => ({ maxFontSizeMultiplier: most, dataSet: { maxScale: most } });
+
+/** Fixed titles are large already, and at twice the size they would leave no room for the content. */
+export const titleScale = scaleLimit(1.4);

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../hooks/useLocale';
-import { colors, column, radii, sizes, text } from '../../theme';
+import { colors, column, radii, sizes, text, titleScale } from '../../theme';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 
@@ -22,7 +22,7 @@ export default function BottomSheet({ title, isTall, onBack, onClose, footer, ch
               style={styles.back}
             />
           )}
-          <Text role="heading" style={styles.title}>
+          <Text role="heading" {...titleScale} style={styles.title}>
             {title}
           </Text>
           <IconButton

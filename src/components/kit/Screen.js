@@ -4,11 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoTo } from '../../hooks/useGoTo';
 import { useLocale } from '../../hooks/useLocale';
 import { usePageTitle } from '../../hooks/usePageTitle';
-import { colors, sizes, text } from '../../theme';
+import { colors, sizes, text, titleScale } from '../../theme';
 import IconButton from './IconButton';
-
-// Headers are large already, and at twice the size they would leave no room for the content.
-const HEADER_SCALE_LIMIT = 1.4;
 
 /** A burgundy header over a white body. A tab's first screen (`isRoot`) has a large title and no way back. */
 export default function Screen({ title, subtitle, isRoot, action, header, children }) {
@@ -32,7 +29,7 @@ export default function Screen({ title, subtitle, isRoot, action, header, childr
             )}
             <Text
               role="heading"
-              maxFontSizeMultiplier={HEADER_SCALE_LIMIT}
+              {...titleScale}
               style={[styles.title, !isRoot && styles.innerTitle]}
             >
               {title}
@@ -40,7 +37,7 @@ export default function Screen({ title, subtitle, isRoot, action, header, childr
             {action}
           </View>
           {subtitle ? (
-            <Text maxFontSizeMultiplier={HEADER_SCALE_LIMIT} style={styles.subtitle}>
+            <Text {...titleScale} style={styles.subtitle}>
               {subtitle}
             </Text>
           ) : null}

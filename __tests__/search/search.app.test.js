@@ -1,0 +1,32 @@
+import { launch, openRow, row, screen, shownSiteIds, tap, tapRole, type } from '../support/app';
+
+const search = (text) => type('Site, country or town', text);
+
+beforeEach(() => launch());
+
+test('a result found by another name says so, and the site shows its popular names', async () => {
+  await search('agra');
+  expect(row(252).getByText('Near Agra')).toBeOnTheScreen();
+  await search('forbidden city');
+  expect(row(439).getByText('Forbidden City')).toBeOnTheScreen();
+  await openRow(439);
+  expect(screen.getByText(/^Also known as .*Forbidden City/)).toBeOnTheScreen();
+});
+
+test('a matching country is a shortcut to its list', async () => {
+  await search('USA');
+  await tap('United States');
+  expect(screen.getByText('0 of 1 visited')).toBeOnTheScreen();
+  expect(shownSiteIds()).toEqual([76]);
+});
+
+test('no match says what to try, and pasted text is refused with the limit', async () => {
+  await search('🙂 (*[ $t(appName)');
+  expect(screen.getByText('Nothing matches “🙂 (*[ $t(appName)”')).toBeOnTheScreen();
+  await tap('Browse by country');
+  await tapRole('button', 'Back');
+  await search('lorem '.repeat(5000));
+  expect(screen.getByText('That is too long to search')).toBeOnTheScreen();
+  await tapRole('button', 'Clear text');
+  expect(screen.getByText('By criteria')).toBeOnTheScreen();
+});

@@ -1,0 +1,123 @@
+const { control, expect, row, rowIds, rows, test, text, visit } = require('./support');
+
+test('check 1: fresh install, offline, a country shows its sites and thumbnails', async ({
+  page,
+  context,
+}) => {
+  await visit(page, '/explore');
+  await text(page, 'By state party').click();
+  await text(page, 'Algeria').click();
+  const picture = rows(page).first().locator('img');
+  await expect.poll(() => picture.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+  // A browser fetches pictures as it needs them. The phones' bundles are checked to hold them all.
+  await context.setOffline(true);
+  await control(page, 'button', 'Back').click();
+  await text(page, 'Argentina').click();
+  await expect(text(page, '0 of 12 visited')).toBeVisible();
+  await expect(rows(page).first()).toContainText('Argentina');
+});
+
+test('check 8: in French, names and labels are French, and Spanish falls back to English', async ({
+  page,
+}) => {
+  await visit(page, '/settings');
+  await text(page, 'Français').click();
+  await control(page, 'tab', 'Explorer').click();
+  await expect(text(page, '1 273 sites dans 173 pays')).toBeVisible();
+  await page.getByPlaceholder('Site, pays ou ville').fill('gdynia');
+  await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
+  await expect(row(page, 1715)).toContainText('Pologne');
+  await control(page, 'tab', 'Réglages').click();
+  await text(page, 'Español').click();
+  await control(page, 'tab', 'Explorar').click();
+  await expect(row(page, 1715)).toContainText('Gdynia Modernist City Centre');
+});
+
+test('check 12: a name typed without accents finds the accented site', async ({ page }) => {
+  await visit(page, '/explore');
+  await page.getByPlaceholder('Site, country or town').pressSequentially('Schonbrunn');
+  await expect(row(page, 786)).toContainText('Schönbrunn');
+  await expect.poll(async () => (await rowIds(page))[0]).toBe(786);
+});
+
+test('a long list is virtualised, and going back keeps its scroll position and filters', async ({
+  page,
+}) => {
+  await visit(page, '/explore/by/region/europe_north_america');
+  await control(page, 'radio', 'Cultural').click();
+  await page.mouse.wheel(0, 9000);
+  await expect(text(page, 'Not yet visited')).not.toBeInViewport();
+  const inTheMiddle = () =>
+    page.evaluate(
+      () =>
+        document.elementFromPoint(200, 500).closest('[data-testid^="site-row-"]')?.dataset.testid,
+    );
+  await expect.poll(inTheMiddle).toBeTruthy();
+  await page.waitForTimeout(500);
+  const before = await inTheMiddle();
+  expect(await rows(page).count()).toBeLessThan(30);
+
+  await page.getByTestId(before).getByRole('button').click();
+  await control(page, 'checkbox', 'Visited').click();
+  await page.goBack();
+  await expect.poll(inTheMiddle).toBe(before);
+  await expect(page.getByTestId(before).getByRole('checkbox')).toBeChecked();
+  expect(await rows(page).count()).toBeLessThan(30);
+  expect(page.url()).toContain('type=cultural');
+});
+
+test('addresses survive a reload and the Back button', async ({ page }) => {
+  await visit(page, '/explore');
+  await text(page, 'In danger').click();
+  await control(page, 'radio', 'Natural').click();
+  await page.reload();
+  await expect(control(page, 'radio', 'Natural')).toBeChecked();
+  await row(page, 573).click();
+  await expect(page).toHaveTitle(/^Air and Ténéré/);
+  await page.reload();
+  await expect(control(page, 'heading', /^Air and Ténéré/)).toBeVisible();
+  await page.goBack();
+  await expect(control(page, 'heading', 'In danger')).toBeVisible();
+  await control(page, 'button', 'Back').click();
+  await expect(text(page, 'By criteria')).toBeVisible();
+});
+
+for (const address of [
+  '/explore/site/99999',
+  '/explore/by/stateParty/XX',
+  '/explore/by/constructor',
+  '/lists?list=x',
+  '/%E0%A4%A',
+]) {
+  test(`the address ${address} opens Explore`, async ({ page }) => {
+    await visit(page, address);
+    await expect(text(page, 'By criteria')).toBeVisible();
+  });
+}
+
+test('the components of site 874 have a list of their own', async ({ page }) => {
+  await visit(page, '/explore/site/874');
+  await text(page, /^See all \d{3} components$/).click();
+  await page.getByPlaceholder('Filter components').fill('albarracin');
+  await expect(text(page, /Albarracín/).first()).toBeVisible();
+});
+
+test('Share copies the name and coordinates where the browser has no share sheet', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.addInitScript(() => delete Navigator.prototype.share);
+  await visit(page, '/explore/site/252');
+  await control(page, 'button', 'Share').click();
+  await expect(text(page, 'Copied to the clipboard.')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /^Taj Mahal\s+27\.17417, 78\.04222$/,
+  );
+});
+
+test('a wide window gets a centred column', async ({ page }) => {
+  await page.setViewportSize({ width: 1400, height: 900 });
+  await visit(page, '/explore');
+  expect(await page.getByRole('tablist').boundingBox()).toMatchObject({ x: 420, width: 560 });
+});

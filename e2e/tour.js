@@ -1,0 +1,79 @@
+const { control, text, visit } = require('./support');
+
+const ENTRIES = [
+  { siteId: 326, visitDate: '2025-10-14', note: 'Walked up to the Monastery at dawn' },
+  { siteId: 1187, visitDate: '2019-05', stateParties: ['FI'] },
+  ...[76, 1133, 1156, 99999, 81, 83, 252].map((siteId) => ({ siteId })),
+  { siteId: 1321, list: 'wish', note: 'Book ahead' },
+  { siteId: 274, list: 'wish' },
+];
+
+const press = (key) => (page, t) => text(page, t(key)).first().click();
+const search = (words) => (page, t) => page.getByPlaceholder(t('explore.search')).fill(words);
+
+// A mail link must not start this machine's mail app.
+const holdMailLinks = (page) => page.evaluate(() => (HTMLAnchorElement.prototype.click = () => {}));
+
+async function importFile(page, t) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press('settings.import')(page, t),
+  ]);
+  await chooser.setFiles(require.resolve('../__tests__/listFile/files/ambiguous-date.json'));
+  await text(page, t('import.done')).waitFor();
+}
+
+/** Every screen, sheet and dialog: its address, then the steps that bring it up. */
+const STOPS = {
+  explore: ['/explore'],
+  'search results': ['/explore', search('united')],
+  'no results': ['/explore', search('qqqqqq')],
+  countries: ['/explore/by/stateParty'],
+  years: ['/explore/by/year'],
+  regions: ['/explore/by/region'],
+  criteria: ['/explore/by/criterion'],
+  'site list': ['/explore/by/stateParty/BA'],
+  'in danger': ['/explore/by/danger/all'],
+  'empty site list': ['/explore/by/stateParty/BE?type=mixed'],
+  'site in danger': ['/explore/site/76'],
+  'site in 18 countries': ['/explore/site/1133'],
+  'delisted site': ['/explore/site/1156'],
+  components: ['/explore/site/1187/components'],
+  'hotel sheet': ['/explore/site/1321?country=JP', press('hotel.options')],
+  'hotel components': ['/explore/site/1321', press('hotel.options'), press('hotel.otherPart')],
+  'hotel calendar': ['/explore/site/274', press('hotel.options'), press('hotel.anyDates')],
+  'wish question': ['/explore/site/274', press('site.visited')],
+  'undo toast': ['/explore/site/326', press('site.visited')],
+  visited: ['/lists'],
+  'wish list': ['/lists?list=wish'],
+  progress: ['/lists/progress'],
+  'visit month': ['/lists/site/1187/entry/visited'],
+  'visit day': ['/lists/site/326/entry/visited'],
+  map: ['/map'],
+  'site on the map': ['/map?siteId=439'],
+  'near me': ['/near', (page) => page.getByRole('radio').first().waitFor()],
+  settings: ['/explore/by/year/1979', press('tabs.settings')],
+  'clear all': ['/settings', press('settings.clear')],
+  'import report': ['/settings', importFile],
+  feedback: ['/settings', holdMailLinks, press('settings.feedback')],
+  about: ['/settings/about'],
+  'photo credits': ['/settings/about/photos'],
+};
+
+/** Brings up each stop in a language, and awaits `inspect(name)` there. */
+async function tour(page, language, inspect) {
+  const strings = require(`../src/i18n/${language}.json`);
+  const t = (key) => key.split('.').reduce((group, part) => group[part], strings);
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 50.85, longitude: 4.35 });
+  for (const [name, [address, ...steps]] of Object.entries(STOPS)) {
+    await visit(page, address, { entries: ENTRIES, prefs: { language } });
+    await control(page, 'tab', t('tabs.explore')).waitFor();
+    for (const step of steps) await step(page, t);
+    // Fades, deferred parts and pictures settle.
+    await page.waitForTimeout(450);
+    await inspect(name);
+  }
+}
+
+module.exports = { tour };
