@@ -1,4 +1,4 @@
-import { distanceKm, EARTH_RADIUS_KM, RADIANS_PER_DEGREE } from '../utils/distance';
+import { distanceKm, EARTH_RADIUS_KM, haversine, RADIANS_PER_DEGREE } from '../utils/distance';
 import { unpackLocation, unpackTown } from './unpack';
 
 const LAT = 0;
@@ -39,25 +39,37 @@ export function createPlaces({ locations: rows, rowsOfSite, towns: townRows }, g
     return locationsOfSite.get(siteId);
   }
 
+  /** The nearest row of each site that has one in the box around a circle. */
+  function nearestRows(lat, lon, radiusKm) {
+    const { latReach, lonReach } = reachOf(lat, radiusKm);
+    const [west, east] = [lon - lonReach, lon + lonReach];
+    // Across the date line, the box goes on from the other edge of the map.
+    const [wrappedWest, wrappedEast] = [west + 360, east - 360];
+    const end = firstRowFrom(rows, lat + latReach);
+    const nearest = new Map();
+    const reaches = [];
+    for (let at = firstRowFrom(rows, lat - latReach); at < end; at += 1) {
+      const row = rows[at];
+      const rowLon = row[LON];
+      if (rowLon > east ? rowLon < wrappedWest : rowLon < west && rowLon > wrappedEast) continue;
+      const reach = haversine(lat, lon, row[LAT], rowLon);
+      const siteId = row[SITE_ID];
+      if (reaches[siteId] <= reach) continue;
+      reaches[siteId] = reach;
+      nearest.set(siteId, at);
+    }
+    return nearest;
+  }
+
   function nearby(lat, lon, radiusKm) {
     const origin = { lat, lon };
-    const { latReach, lonReach } = reachOf(lat, radiusKm);
-    const north = lat + latReach;
-    const nearest = new Map();
-    for (let at = firstRowFrom(rows, lat - latReach); at < rows.length; at += 1) {
-      const row = rows[at];
-      if (!(row[LAT] <= north)) break;
-      const lonGap = (row[LON] > lon ? row[LON] - lon : lon - row[LON]) % 360;
-      if (lonGap > lonReach && 360 - lonGap > lonReach) continue;
+    const hits = [];
+    nearestRows(lat, lon, radiusKm).forEach((at, siteId) => {
       const location = locationAt(at);
-      const distance = distanceKm(origin, location);
-      if (!(distance <= radiusKm)) continue;
-      const best = nearest.get(row[SITE_ID]);
-      if (best && best.distanceKm <= distance) continue;
-      const site = getSite(row[SITE_ID]);
-      if (!site.delisted) nearest.set(site.id, { site, location, distanceKm: distance });
-    }
-    return [...nearest.values()].sort((a, b) => a.distanceKm - b.distanceKm || a.site.id - b.site.id);
+      const hit = { site: getSite(siteId), location, distanceKm: distanceKm(origin, location) };
+      if (hit.distanceKm <= radiusKm && !hit.site.delisted) hits.push(hit);
+    });
+    return hits.sort((a, b) => a.distanceKm - b.distanceKm || a.site.id - b.site.id);
   }
 
   return { locationsOf, nearby };

@@ -6,19 +6,17 @@ import { useLocale } from './useLocale';
 
 const AFTER_FIRST_SCREEN_MS = 300;
 
-/** Readies the search index and the site texts once the first screen shows. */
-export function useWarmUp() {
+/** Once the first screen shows, readies the search index, the site texts and each of `loaders`, between frames. */
+export function useWarmUp(loaders) {
   const { language } = useLocale();
   useEffect(() => {
-    let stop;
-    const timer = setTimeout(() => {
-      stop = runInSteps(() => prepareSearch(language));
-      // A screen that needs them loads them again if this fails.
-      [language, 'credits'].forEach((name) => loadLongText(name).catch(() => {}));
-    }, AFTER_FIRST_SCREEN_MS);
-    return () => {
-      clearTimeout(timer);
-      stop?.();
-    };
-  }, [language]);
+    // A screen that needs a text loads it again if this fails.
+    const texts = [language, 'credits'].map((name) => () => loadLongText(name).catch(() => {}));
+    const waiting = [...texts, ...loaders];
+    return runInSteps(AFTER_FIRST_SCREEN_MS, () => {
+      if (!prepareSearch(language)) return false;
+      waiting.shift()();
+      return waiting.length === 0;
+    });
+  }, [language, loaders]);
 }

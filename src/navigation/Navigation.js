@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { Platform } from 'react-native';
+import { useWarmUp } from '../hooks/useWarmUp';
 import { colors } from '../theme';
 import { addresses } from './addresses';
-import { TABS } from './routes';
+import { ROUTES, TABS } from './routes';
 import TabBar from './TabBar';
 import TabStack, { OWN_HEADERS } from './TabStack';
 
@@ -15,7 +16,10 @@ const THEME = {
 };
 const OWN_TITLES = { enabled: false };
 
+const SCREEN_LOADERS = Object.values(ROUTES).map((route) => route.load);
+
 export default function Navigation() {
+  useWarmUp(SCREEN_LOADERS);
   return (
     <NavigationContainer
       theme={THEME}

@@ -8,8 +8,8 @@ const hasSite = ({ siteId }) => Boolean(getSite(siteId));
 const isAbsentOr = (choices, value) => value === undefined || choices.includes(value);
 
 /**
- * Every screen: how to load it, its web address, and which params it accepts. A screen's code
- * runs only when it first opens.
+ * Every screen: how to load it, its web address, and which params it accepts. No screen's code
+ * but the first one's runs at start.
  */
 export const ROUTES = {
   Explore: { path: '', load: () => require('../screens/ExploreScreen') },

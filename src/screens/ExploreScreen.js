@@ -7,7 +7,7 @@ import Screen from '../components/kit/Screen';
 import SearchField from '../components/kit/SearchField';
 import { getMeta, listStateParties } from '../data';
 import { useLocale } from '../hooks/useLocale';
-import { useWarmUp } from '../hooks/useWarmUp';
+
 import { styles } from '../styles/ExploreScreen_styles';
 
 export default function ExploreScreen() {
@@ -15,7 +15,6 @@ export default function ExploreScreen() {
   const [typed, setTyped] = useState('');
   // The letter shows first, and the results follow.
   const query = useDeferredValue(typed.trim());
-  useWarmUp();
 
   const subtitle = t('explore.subtitle', {
     sites: t('count.sites', { count: getMeta().siteCount }),

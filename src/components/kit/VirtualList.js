@@ -2,15 +2,18 @@ import { FlashList } from '@shopify/flash-list';
 import PropTypes from 'prop-types';
 import { useCallback, useEffect, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { useGradualItems } from '../../hooks/useGradualItems';
 import { sizes } from '../../theme';
 import Heading from './Heading';
 
 const keyOf = (item) => item.key;
 const typeOf = (item) => (item.heading ? 'heading' : (item.kind ?? 'row'));
+
 const FREE_POSITION = { disabled: true };
 
 /** Items have a `key`, and those with a `heading` are drawn here. A new `topic` starts again from the top. */
 export default function VirtualList({ items, renderRow, topic, header, empty }) {
+  const shownItems = useGradualItems(items);
   const list = useRef(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -25,12 +28,12 @@ export default function VirtualList({ items, renderRow, topic, header, empty }) 
   return (
     <FlashList
       ref={list}
-      data={items}
+      data={shownItems}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
       ListHeaderComponent={header}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={items.length ? undefined : empty}
       maintainVisibleContentPosition={FREE_POSITION}
       keyboardShouldPersistTaps="handled"
       // On the web any scroll counts as a drag, the return to the top included.
