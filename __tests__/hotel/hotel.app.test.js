@@ -174,3 +174,13 @@ test('a wish list row books in the app’s language', async () => {
     latitude: expect.stringMatching(/^48\.44/),
   });
 });
+
+test('a transboundary wish searches in the country that it is listed under', async () => {
+  await launch({ entries: [anEntry(1187, { list: 'wish' })] });
+  await openTab('My lists');
+  await openTab('Wish list 1');
+  await tap(screen.getAllByText('Book a hotel')[0]);
+  expect(
+    getSite(1187).locations.find(({ lat }) => String(lat) === lastSearch().latitude).stateParty,
+  ).toBe('BY');
+});

@@ -44,7 +44,7 @@ export default function SiteScreen({ route }) {
         <SitePicture siteId={siteId} style={styles.picture} />
         <View style={styles.inset}>
           <PhotoCredit siteId={siteId} />
-          <SiteTitle site={site} names={names} landmarks={landmarks} />
+          <SiteTitle site={site} country={country} names={names} landmarks={landmarks} />
           <ListToggles site={site} country={country} />
           <HotelAction site={site} country={country} locationId={locationId} />
           <KeyFacts site={site} />

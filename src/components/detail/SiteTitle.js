@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { groupKeysOf } from '../../data';
 import { useGoTo } from '../../hooks/useGoTo';
@@ -9,13 +10,16 @@ import { siteShape } from '../kit/shapes';
 import TextButton from '../kit/TextButton';
 import SiteBadges from '../site/SiteBadges';
 
+// Eighteen links would push the buttons off the screen.
+const FIRST_COUNTRIES = 3;
+
 /** The name, the popular names, and links to the site's countries and region. */
-export default function SiteTitle({ site, names = [], landmarks = [] }) {
+export default function SiteTitle({ site, country, names = [], landmarks = [] }) {
   const { t, language, labels, countryRank } = useLocale();
   const goTo = useGoTo();
-  const countries = [...groupKeysOf(site, 'stateParty')].sort(
-    (a, b) => countryRank(a) - countryRank(b),
-  );
+  const [showsAll, setShowsAll] = useState(site.stateParties.length <= FIRST_COUNTRIES + 1);
+  const rank = (code) => (code === country ? -1 : countryRank(code));
+  const countries = [...groupKeysOf(site, 'stateParty')].sort((a, b) => rank(a) - rank(b));
   return (
     <View style={styles.box}>
       <Text role="heading" selectable style={text.title}>
@@ -29,7 +33,7 @@ export default function SiteTitle({ site, names = [], landmarks = [] }) {
       )}
       <SiteBadges site={site} />
       <View style={styles.links}>
-        {countries.map((code) => (
+        {(showsAll ? countries : countries.slice(0, FIRST_COUNTRIES)).map((code) => (
           <TextButton
             key={code}
             role="link"
@@ -38,6 +42,13 @@ export default function SiteTitle({ site, names = [], landmarks = [] }) {
             onPress={() => goTo.sites('stateParty', code)}
           />
         ))}
+        {!showsAll && (
+          <TextButton
+            icon="add"
+            label={t('site.moreCountries', { count: countries.length - FIRST_COUNTRIES })}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
         <TextButton
           role="link"
           icon="earth-outline"
@@ -51,6 +62,7 @@ export default function SiteTitle({ site, names = [], landmarks = [] }) {
 
 SiteTitle.propTypes = {
   site: siteShape.isRequired,
+  country: PropTypes.string,
   names: PropTypes.arrayOf(PropTypes.string),
   landmarks: PropTypes.arrayOf(PropTypes.string),
 };

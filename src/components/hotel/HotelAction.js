@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useHotelSearch } from '../../hooks/useHotelSearch';
 import { useLocale } from '../../hooks/useLocale';
@@ -11,12 +11,19 @@ import Touchable from '../kit/Touchable';
 import HotelButton from './HotelButton';
 import HotelSheet from './HotelSheet';
 
-/** One tap searches at the main location. The line below says so, and opens the options. */
-export default function HotelAction({ site, country, locationId, isCompact }) {
+/**
+ * One tap searches at the main location, and the line below says so and opens the options. A wish
+ * list row (`isInWishList`) stands under a country's heading, so it searches in that country.
+ */
+export default function HotelAction({ site, country, locationId, isInWishList }) {
   const { t, language, labels } = useLocale();
   const [chosenPlace, setChosenPlace] = useState(null);
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const place = chosenPlace ?? { location: site.locations[0] };
+  const firstLocation = useMemo(
+    () => locationInContext(site, { country, locationId }),
+    [site, country, locationId],
+  );
+  const place = chosenPlace ?? { location: isInWishList ? firstLocation : site.locations[0] };
   const { party, dates, isOffline, open } = useHotelSearch(site, place);
 
   function whereLabel() {
@@ -29,10 +36,10 @@ export default function HotelAction({ site, country, locationId, isCompact }) {
       <HotelButton
         label={t('hotel.book')}
         icon="bed"
-        look={isCompact ? 'outlined' : 'filled'}
+        look={isInWishList ? 'outlined' : 'filled'}
         isOffline={isOffline}
         onPress={open}
-        style={isCompact ? styles.compact : undefined}
+        style={isInWishList ? styles.compact : undefined}
       />
       <Touchable onPress={() => setSheetOpen(true)} style={styles.options}>
         <Text style={styles.line}>
@@ -44,7 +51,7 @@ export default function HotelAction({ site, country, locationId, isCompact }) {
       {isSheetOpen && (
         <HotelSheet
           site={site}
-          firstLocation={locationInContext(site, { country, locationId })}
+          firstLocation={firstLocation}
           chosenPlace={chosenPlace}
           onChoosePlace={setChosenPlace}
           onClose={() => setSheetOpen(false)}
@@ -58,7 +65,7 @@ HotelAction.propTypes = {
   site: siteShape.isRequired,
   country: PropTypes.string,
   locationId: PropTypes.string,
-  isCompact: PropTypes.bool,
+  isInWishList: PropTypes.bool,
 };
 
 const styles = StyleSheet.create({

@@ -60,7 +60,7 @@ function EntryRow({ entry, country }) {
     }
     return (
       <SiteRow site={site} country={country} note={note} action={removeButton}>
-        <HotelAction key={`${siteId}/${country}`} site={site} country={country} isCompact />
+        <HotelAction key={`${siteId}/${country}`} site={site} country={country} isInWishList />
       </SiteRow>
     );
   }
