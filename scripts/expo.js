@@ -1,4 +1,4 @@
-// Expo's command line, kept from contacting Expo's servers on every system's shell.
+// Expo's command line, set to work offline and with no telemetry, in any system's shell.
 const { spawnSync } = require('node:child_process');
 const { ROOT } = require('./paths');
 

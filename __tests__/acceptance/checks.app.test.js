@@ -9,6 +9,7 @@ import {
   screen,
   shownSiteIds,
   storedEntries,
+  tab,
   tap,
   tapRole,
   type,
@@ -37,8 +38,8 @@ test('check 2: fresh install, My lists is empty and both counts are 0', async ()
   await launch();
   await openTab('My lists');
   expect(screen.getByText('Mark sites from their page')).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'Visited 0' })).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'Wish list 0' })).toBeOnTheScreen();
+  expect(tab('Visited 0')).toBeOnTheScreen();
+  expect(tab('Wish list 0')).toBeOnTheScreen();
 });
 
 test('check 3: a site marked visited shows its icon in the list, and the count reads 1/total', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { rankNames } from '../../scripts/content/nameOrder';
 import { packTables } from '../../scripts/content/pack';
 import { createCatalogue } from '../../src/data/catalogue';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { catalogueOf, fixtureTables } from '../support/catalogues';
 
 // Written out here, so that the app's own formula is not its own judge.

@@ -75,7 +75,8 @@ test('the sheet offers towns with their distance in the user’s unit', async ()
   await openSite(274, 'machu');
   await openSheet();
   expect(sheet().getByRole('radio', { name: 'At the site' })).toBeChecked();
-  await tapRole('radio', /^Cusco.*4\d\smi away/);
+  expect(screen.getByRole('radio', { name: 'Cusco' })).toHaveTextContent(/4\d mi away/);
+  await tap('Cusco');
   await search();
   expect(lastSearch()).toMatchObject({ ss: 'Cusco', latitude: expect.stringMatching(/^-13\.5/) });
   expect(screen.getByText(/^In Cusco · 2 adults/)).toBeOnTheScreen();
@@ -183,4 +184,14 @@ test('a transboundary wish searches in the country that it is listed under', asy
   expect(
     getSite(1187).locations.find(({ lat }) => String(lat) === lastSearch().latitude).stateParty,
   ).toBe('BY');
+});
+
+test('a double tap does not close the sheet from under a browser that is still open', async () => {
+  device.browserClosed = new Promise(() => {});
+  await openTajMahal();
+  await openSheet();
+  await search();
+  await search();
+  expect(device.openedUrls).toHaveLength(1);
+  expect(sheet().getByText('Where')).toBeOnTheScreen();
 });

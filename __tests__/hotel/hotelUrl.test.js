@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getSite, listByGroup, listSites } from '../../src/data';
 import { buildHotelUrl } from '../../src/services/hotelUrl';
 import { addDays } from '../../src/utils/calendarDate';

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ROOT } from '../../scripts/paths';
 import { i18n, resolveLanguage } from '../../src/i18n';
 import en from '../../src/i18n/en.json';

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { mergeEntries, readListFile, writeListFile } from '../../src/services/listFile';
 import { entryKey } from '../../src/utils/listEntry';
 import { anEntry } from '../support/entries';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createFormat } from '../../src/i18n/format';
 import { addDays, daysBetween, localDayOf, localNoonOf, today } from '../../src/utils/calendarDate';
 import { visitDateFault } from '../../src/utils/listEntry';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createStore } from '../../src/store';
 import { TOAST_MS } from '../../src/store/expiry';
 import { importEntries } from '../../src/store/listActions';

@@ -85,3 +85,12 @@ test('the nearest component is offered first for a hotel, and the link does not 
   expect(device.openedUrls[0]).toContain('latitude=41.79716');
   expect(device.openedUrls[0]).not.toMatch(/41\.812|123\.412/);
 });
+
+test('the list stays, and says so, when a later position is not found', async () => {
+  await openNearMe({ permission: 'granted' });
+  device.position = null;
+  await tapRole('button', 'Update my position');
+  await wait(POSITION_TIMEOUT_MS);
+  expect(shownSiteIds()).toEqual([439]);
+  expect(screen.getByText(/last known position/)).toBeOnTheScreen();
+});

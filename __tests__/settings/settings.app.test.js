@@ -11,6 +11,7 @@ import {
   storedEntries,
   tap,
   tapRole,
+  wait,
 } from '../support/app';
 
 const MINE = [anEntry(81, { note: 'mine' }), anEntry(252), anEntry(274, { list: 'wish' })];
@@ -23,6 +24,7 @@ async function openSettings() {
 async function importText(text, size) {
   device.pickedFile = { bytes: new TextEncoder().encode(text), size };
   await tap('Import lists');
+  await wait(1000);
 }
 
 test('the language and unit are remembered, and the dataset is named', async () => {
@@ -54,6 +56,7 @@ test('a failed export says so, in the Clear all dialog too', async () => {
   await tap('Export lists');
   expect(screen.getByText('The lists could not be exported')).toBeOnTheScreen();
   await tap('OK');
+  await wait(1000);
   await tap('Clear all lists');
   await tap('Export first');
   expect(screen.getByText('The lists could not be exported')).toBeOnTheScreen();
@@ -78,6 +81,8 @@ test('an import reports its counts and problems, changes nothing the second time
   await tap('OK');
   await tap('Undo import');
   expect(storedEntries()).toEqual(MINE);
+  await tap('Undo');
+  expect(storedEntries()).toHaveLength(4);
 });
 
 test('an invalid file is refused with its cause, and a huge one before it is read', async () => {
@@ -137,4 +142,12 @@ test('a crash shows the error screen, whose retry leaves the lists alone', async
   await openTab('My lists');
   expect(screen.getByText('2 / 15')).toBeOnTheScreen();
   expect(storedEntries()).toEqual(MINE);
+});
+
+test('a double tap on Export opens one share sheet', async () => {
+  shareAsync.mockReturnValueOnce(new Promise(() => {}));
+  await openSettings();
+  await tap('Export lists');
+  await tap('Export lists');
+  expect(shareAsync).toHaveBeenCalledTimes(1);
 });

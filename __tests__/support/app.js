@@ -35,7 +35,12 @@ export async function tap(target) {
 
 export const tapRole = (role, name) => tap(screen.getByRole(role, { name }));
 
-export const openTab = (name) => tapRole('tab', name);
+export const tab = (name) =>
+  screen
+    .getAllByRole(/^(tab|button)$/, { name })
+    .find(({ props }) => props.accessibilityState.selected !== undefined);
+
+export const openTab = (name) => tap(tab(name));
 
 export async function type(label, text) {
   fireEvent.changeText(screen.getByLabelText(label, { exact: true }), text);

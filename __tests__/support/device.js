@@ -15,6 +15,8 @@ function resetDevice() {
     /** `{ latitude, longitude }`, or null for a fix that never comes. */
     position: null,
     hasBrowser: true,
+    /** On iOS the call that opens the browser waits until it is closed. */
+    browserClosed: null,
     openedUrls: [],
     files: new Map(),
     sharedFiles: [],

@@ -19,7 +19,9 @@ export function createCatalogue({ core, loadPlaces, loadAliases }) {
       return places().locationsOf(this.id);
     },
   };
-  const sites = core.sites.map((row) => Object.defineProperty(unpackSite(row), 'locations', lazyLocations));
+  const sites = core.sites.map((row) =>
+    Object.defineProperty(unpackSite(row), 'locations', lazyLocations),
+  );
   const sitesById = new Map(sites.map((site) => [site.id, site]));
   const stateParties = core.stateParties.map(unpackStateParty);
   const partiesByCode = new Map(stateParties.map((party) => [party.code, party]));

@@ -34,7 +34,11 @@ export function createGroups(sites) {
 
   function listByGroup(category, key) {
     const isOneGroup = category === 'danger' || category === 'delisted';
-    return groupsOf(category).get(isOneGroup ? ONE_GROUP : String(key))?.slice() ?? [];
+    return (
+      groupsOf(category)
+        .get(isOneGroup ? ONE_GROUP : String(key))
+        ?.slice() ?? []
+    );
   }
 
   function yearSpan() {

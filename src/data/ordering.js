@@ -5,7 +5,8 @@ export const byName = (language) => (a, b) => a.nameRanks[language] - b.nameRank
 
 export const SITE_ORDERS = {
   name: byName,
-  year: (language) => (a, b) => b.yearInscribed - a.yearInscribed || a.nameRanks[language] - b.nameRanks[language],
+  year: (language) => (a, b) =>
+    b.yearInscribed - a.yearInscribed || a.nameRanks[language] - b.nameRanks[language],
 };
 
 /** State-party group key → its place in the language's alphabet. Jerusalem's group has only a label to go by. */
@@ -14,5 +15,8 @@ export function countryRanker(language, noStatePartyLabel) {
   const sorted = listStateParties().sort(byName(language));
   const next = sorted.findIndex((party) => compare(party.names[language], noStatePartyLabel) > 0);
   const noStatePartyRank = (next < 0 ? sorted.length : next) - 0.5;
-  return (key) => (key === NO_STATE_PARTY ? noStatePartyRank : (getStateParty(key)?.nameRanks[language] ?? sorted.length));
+  return (key) =>
+    key === NO_STATE_PARTY
+      ? noStatePartyRank
+      : (getStateParty(key)?.nameRanks[language] ?? sorted.length);
 }

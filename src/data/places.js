@@ -35,7 +35,8 @@ export function createPlaces({ locations: rows, rowsOfSite, towns: townRows }, g
   const locationAt = (at) => (locations[at] ??= unpackLocation(rows[at], townAt));
 
   function locationsOf(siteId) {
-    if (!locationsOfSite.has(siteId)) locationsOfSite.set(siteId, rowsOfSite[siteId].map(locationAt));
+    if (!locationsOfSite.has(siteId))
+      locationsOfSite.set(siteId, rowsOfSite[siteId].map(locationAt));
     return locationsOfSite.get(siteId);
   }
 

@@ -1,6 +1,6 @@
 // The reading side of scripts/content/pack.js.
 
-export const unpackNames = ([en, fr, es]) => ({ en, fr: fr || en, es: es || en });
+const unpackNames = ([en, fr, es]) => ({ en, fr: fr || en, es: es || en });
 
 const unpackRanks = ([en, fr, es]) => ({ en, fr, es });
 
@@ -46,7 +46,10 @@ export const unpackSite = ([
 
 export const unpackTown = ([lat, lon, names]) => ({ names: unpackNames(names), lat, lon });
 
-export const unpackLocation = ([lat, lon, siteId, id, stateParty, name, town, largeTown, baseTown], townAt) => ({
+export const unpackLocation = (
+  [lat, lon, siteId, id, stateParty, name, town, largeTown, baseTown],
+  townAt,
+) => ({
   id,
   siteId,
   name: name ? unpackNames(name) : null,

@@ -16,7 +16,7 @@ export function orderedGroups(category, { countryRank }) {
 }
 
 /** The state-party groups that a text finds, best first. */
-export function matchingCountries(query, { language, labels }) {
+function matchingCountries(query, { language, labels }) {
   const codes = searchStateParties(query, language).map((party) => party.code);
   if (fold(query) && textFilter(query)(labels.country(NO_STATE_PARTY))) codes.push(NO_STATE_PARTY);
   return codes.filter((code) => groupsOf('stateParty').has(code));

@@ -4,11 +4,14 @@ import { ListFileError, readListFile, refuseOversized, writeListFile } from '../
 import { importEntries } from '../store/listActions';
 import { allEntries, importUndone, listsCleared } from '../store/listsSlice';
 import { noticeShown } from '../store/passingSlice';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 /** Export, import and Clear all. The first two resolve to an outcome to show, or to null. */
 export function useListTransfer() {
   const store = useStore();
   const dispatch = useDispatch();
+  // The system refuses a second picker or share sheet, which a double tap would report as a failure.
+  const guard = useDoubleTapGuard();
 
   async function exportLists() {
     try {
@@ -33,8 +36,8 @@ export function useListTransfer() {
   }
 
   return {
-    exportLists,
-    importLists,
+    exportLists: () => guard('export', exportLists),
+    importLists: () => guard('import', importLists),
     canUndoImport: useSelector((state) => state.lists.imported.length > 0),
     undoImport() {
       dispatch(importUndone());

@@ -5,7 +5,8 @@ import { useNotice } from './useNotice';
 
 /**
  * The device's position, held only in this component's state. `check` never shows the permission
- * prompt and `ask` may; both resolve to the outcome. An earlier position stays while a new one is sought.
+ * prompt and `ask` may; both resolve to the outcome. An earlier position stays while a new one is
+ * sought, and when none is found.
  */
 export function usePosition() {
   const [state, setState] = useState({ status: 'idle' });
@@ -17,7 +18,9 @@ export function usePosition() {
     const onLocating = () => setState(({ position }) => ({ status: 'locating', position }));
     running.current ??= locate({ mayAsk, onLocating }).then((outcome) => {
       running.current = null;
-      setState(outcome);
+      setState(({ position }) =>
+        outcome.status === 'notFound' ? { ...outcome, position } : outcome,
+      );
       return outcome;
     });
     return running.current;

@@ -5,36 +5,30 @@ import { visitDateFault } from '../utils/listEntry';
 const LENGTHS = { year: 4, month: 7, day: 10 };
 export const PRECISIONS = Object.keys(LENGTHS);
 
-/** The visit date as it is being entered. Each usable state is saved; a refused one leaves the saved date alone. */
+/** The visit date as it is being entered. Only a whole, usable date replaces the saved one. */
 export function useVisitDateDraft(saved, onSave) {
-  const parts = saved ? splitDate(saved) : [];
-  const [precision, setPrecision] = useState(PRECISIONS[parts.length - 1] ?? 'year');
-  const [year, setYear] = useState(saved?.slice(0, LENGTHS.year) ?? '');
-  const [month, setMonth] = useState(parts[1]);
-  const [fault, setFault] = useState(null);
-  // Kept whole, so that going from Day to Year and back does not cost the day.
-  const [entered, setEntered] = useState(saved);
+  const savedParts = saved ? splitDate(saved) : [];
+  const [precision, setPrecision] = useState(PRECISIONS[savedParts.length - 1] ?? 'year');
+  const [unsaved, setUnsaved] = useState({});
+  const { year = String(savedParts[0] ?? ''), month = savedParts[1], fault } = unsaved;
 
   function save(date) {
-    setEntered(date);
-    setFault(null);
+    setUnsaved({});
     onSave(date);
   }
 
-  function offer(date) {
+  function offer(date, parts) {
     const found = visitDateFault(date);
-    if (found) {
-      setFault(found);
-      return;
-    }
-    save(date);
-    setYear(date.slice(0, LENGTHS.year));
-    setMonth(splitDate(date)[1]);
+    if (found) setUnsaved({ ...parts, fault: found });
+    else save(date);
   }
 
-  function offerParts(typedYear, pickedMonth) {
-    if (typedYear.length < LENGTHS.year) setFault('invalid');
-    else offer(joinDate(typedYear, precision === 'month' ? pickedMonth : undefined));
+  function offerParts(parts) {
+    const isWhole = parts.year.length === LENGTHS.year;
+    offer(
+      isWhole ? joinDate(parts.year, precision === 'month' ? parts.month : undefined) : null,
+      parts,
+    );
   }
 
   return {
@@ -42,30 +36,23 @@ export function useVisitDateDraft(saved, onSave) {
     year,
     month,
     fault,
-    pickDay: offer,
+    /** The saved date cut to the chosen precision, when it is finer than that. */
+    coarser: saved?.length > LENGTHS[precision] ? saved.slice(0, LENGTHS[precision]) : null,
+    save,
+    pickDay: (day) => offer(day),
+    pickMonth: (picked) => offerParts({ year, month: picked }),
     choosePrecision(next) {
       setPrecision(next);
-      setFault(null);
-      if (entered) onSave(entered.slice(0, LENGTHS[next]));
+      setUnsaved({});
     },
     typeYear(typed) {
-      const digits = typed.replace(/\D/g, '').slice(0, LENGTHS.year);
-      setYear(digits);
-      if (digits.length === LENGTHS.year) offerParts(digits, month);
-      else if (digits === '') save(null);
-      else setFault(null);
+      const parts = { year: typed.replace(/\D/g, '').slice(0, LENGTHS.year), month };
+      if (parts.year.length === LENGTHS.year) offerParts(parts);
+      else setUnsaved(parts);
     },
     leaveYear() {
-      if (year !== '' && year.length < LENGTHS.year) setFault('invalid');
-    },
-    pickMonth(picked) {
-      setMonth(picked);
-      offerParts(year, picked);
-    },
-    clear() {
-      save(null);
-      setYear('');
-      setMonth(undefined);
+      if (year === '') setUnsaved({ month });
+      else if (year.length < LENGTHS.year) offerParts({ year, month });
     },
   };
 }

@@ -32,11 +32,9 @@ export default function NearMeScreen() {
     if (position) return <NearbyList lat={position.lat} lon={position.lon} />;
     if (!obstacle) {
       return (
-        <View style={styles.waiting}>
+        <View aria-live="polite" style={styles.waiting}>
           <ActivityIndicator aria-hidden size="large" color={colors.brand} />
-          <Text aria-live="polite" style={styles.waitingText}>
-            {t('position.locating')}
-          </Text>
+          <Text style={styles.waitingText}>{t('position.locating')}</Text>
         </View>
       );
     }
@@ -67,7 +65,12 @@ export default function NearMeScreen() {
       <IconButton icon="refresh" color={colors.onBrand} label={t('near.refresh')} onPress={check} />
     );
   return (
-    <Screen isRoot title={t('tabs.near')} action={position && refresh}>
+    <Screen
+      isRoot
+      title={t('tabs.near')}
+      subtitle={position && status === 'notFound' ? t('near.stale') : undefined}
+      action={position && refresh}
+    >
       {body()}
     </Screen>
   );

@@ -37,6 +37,8 @@ export default function SiteScreen({ route }) {
     <View style={styles.screen}>
       <DetailBar site={site} isSolid={isScrolled} />
       <ScrollView
+        // The hotel sheet is a child of this view, which would take its first tap while the keyboard is up.
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > PICTURE_GONE_AT)}
         contentContainerStyle={styles.content}

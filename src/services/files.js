@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 export async function shareFile({ name, text }) {
   const file = new File(Paths.cache, name);
@@ -12,7 +13,11 @@ export async function shareFile({ name, text }) {
 /** The file that the user picks, not yet read, or null when they cancel. */
 export async function pickFile() {
   // Any type, because Android hides JSON files that were saved under another.
-  const { canceled, assets } = await getDocumentAsync({ type: '*/*' });
+  const { canceled, assets } = await getDocumentAsync({
+    type: '*/*',
+    // Android reads the file where it is, so one that is too large is never even copied.
+    copyToCacheDirectory: Platform.OS !== 'android',
+  });
   if (canceled) return null;
   const file = new File(assets[0].uri);
   return { size: assets[0].size ?? file.size, readBytes: () => file.bytes() };

@@ -3,7 +3,7 @@ import { entryKey, isAddedLater, makeEntry } from '../utils/listEntry';
 import { fieldsOf, readEntry, readListName } from './listFileEntry';
 
 const VERSION = 1;
-export const MAX_FILE_MB = 10;
+const MAX_FILE_MB = 10;
 
 /** A file that cannot be imported. `reason` and `details` let the app name the cause in any language. */
 export class ListFileError extends Error {
@@ -30,7 +30,7 @@ function orRefuse(reason, read) {
   }
 }
 
-function readRows(bytes) {
+function parseRows(bytes) {
   refuseOversized(bytes.length);
   const text = orRefuse('notUtf8', () => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   if (!text.trim()) throw new ListFileError('empty');
@@ -61,7 +61,7 @@ function latestOf(entries) {
 
 /** The entries of a list file, and what had to be left out of them. Throws a ListFileError. */
 export function readListFile(bytes) {
-  const rows = readRows(bytes).map(readRow);
+  const rows = parseRows(bytes).map(readRow);
   const entries = latestOf(rows.map((row) => row.entry));
   const kept = new Set(entries);
   return { entries, problems: rows.flatMap((row) => (kept.has(row.entry) ? row.problems : [])) };

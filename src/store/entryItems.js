@@ -1,5 +1,6 @@
 // Lays a list's entries out as the rows and headings of My lists.
 import { getSite, groupKeysOf } from '../data';
+import { SITE_ORDERS } from '../data/ordering';
 import { countriesSeen } from '../utils/listEntry';
 import { withHeadings } from '../utils/sections';
 import { textFilter } from '../utils/text';
@@ -15,7 +16,8 @@ function countriesOf(site, entry) {
 }
 
 function layoutOf(order, { t, language, labels, countryRank }) {
-  const byName = (a, b) => a.site.nameRanks[language] - b.site.nameRanks[language];
+  const compareSites = SITE_ORDERS.name(language);
+  const byName = (a, b) => compareSites(a.site, b.site);
   const dateOf = (row) => row.entry.visitDate ?? '';
   const noDate = t('entry.noDate');
   return {

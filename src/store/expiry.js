@@ -1,10 +1,11 @@
-import { entryRemoved, listsCleared, removalsExpired } from './listsSlice';
+import { entryRemoved, importUndone, listsCleared, removalsExpired } from './listsSlice';
 import { noticeExpired, noticeShown } from './passingSlice';
 
 export const TOAST_MS = 5000;
 
 const EXPIRY_OF = {
   [entryRemoved.type]: removalsExpired,
+  [importUndone.type]: removalsExpired,
   [listsCleared.type]: removalsExpired,
   [noticeShown.type]: noticeExpired,
 };

@@ -22,8 +22,9 @@ const put = (state, entry) => {
   state.entries[entry.list][entry.siteId] = entry;
 };
 
-const drop = (state, { list, siteId }) => {
-  delete state.entries[list][siteId];
+const remove = (state, entry) => {
+  state.removed.push(entry);
+  delete state.entries[entry.list][entry.siteId];
 };
 
 const isSame = (entry, other) => JSON.stringify(entry) === JSON.stringify(other);
@@ -55,7 +56,15 @@ const listsSlice = createSlice({
         const { removed } = original(state);
         const slip = removed.find((other) => entryKey(other) === entryKey(entry));
         if (slip) state.removed = removed.filter((other) => other !== slip);
-        put(state, slip ? combineEntries(slip, entry) : entry);
+        const namesOtherCountry = entry.stateParties?.some(
+          (code) => !slip?.stateParties?.includes(code),
+        );
+        put(
+          state,
+          slip && namesOtherCountry
+            ? { ...slip, stateParties: entry.stateParties }
+            : (slip ?? entry),
+        );
       },
     },
     entryEdited(state, { payload: changes }) {
@@ -64,9 +73,7 @@ const listsSlice = createSlice({
       put(state, makeEntry({ ...edited, note: clipNote(edited.note) }));
     },
     entryRemoved(state, { payload: target }) {
-      if (!stored(state, target)) return;
-      state.removed.push(stored(state, target));
-      drop(state, target);
+      if (stored(state, target)) remove(state, stored(state, target));
     },
     listsCleared(state) {
       const removed = [...original(state).removed, ...allEntries(original(state))];
@@ -91,7 +98,7 @@ const listsSlice = createSlice({
       for (const { before, after } of original(state).imported) {
         if (!isSame(stored(state, after), after)) continue;
         if (before) put(state, before);
-        else drop(state, after);
+        else remove(state, after);
       }
       state.imported = [];
     },

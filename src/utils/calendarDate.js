@@ -35,10 +35,10 @@ export function utcNoonOf(date) {
 
 const utcDayOf = (instant) => instant.toISOString().slice(0, 10);
 
+export const hasDateShape = (date) => typeof date === 'string' && /^\d{4}(-\d\d){0,2}$/.test(date);
+
 export const isCalendarDate = (date) =>
-  typeof date === 'string' &&
-  /^\d{4}(-\d\d){0,2}$/.test(date) &&
-  utcDayOf(utcNoonOf(date)).startsWith(date);
+  hasDateShape(date) && utcDayOf(utcNoonOf(date)).startsWith(date);
 
 export const isDay = (date) => isCalendarDate(date) && date.length === 10;
 

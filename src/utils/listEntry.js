@@ -1,4 +1,4 @@
-import { isCalendarDate, today } from './calendarDate';
+import { hasDateShape, isCalendarDate, today } from './calendarDate';
 import { LISTS } from './vocabulary';
 
 export const NOTE_LIMIT = 500;
@@ -40,8 +40,7 @@ export const isEntry = (value) =>
   LISTS.includes(value.list) &&
   typeof value.addedAt === 'string' &&
   typeof value.note === 'string' &&
-  (value.visitDate === null ||
-    (typeof value.visitDate === 'string' && /^\d{4}(-\d\d){0,2}$/.test(value.visitDate))) &&
+  (value.visitDate === null || hasDateShape(value.visitDate)) &&
   (value.stateParties === undefined || Array.isArray(value.stateParties));
 
 /** False too when either time is missing. */

@@ -2,7 +2,7 @@ import { addDays, daysBetween, isDay, today } from './calendarDate';
 
 // The limits of the booking partner's search.
 export const MAX_NIGHTS = 90;
-export const MAX_DAYS_AHEAD = 500;
+const MAX_DAYS_AHEAD = 500;
 export const MAX_ADULTS = 30;
 export const MAX_CHILDREN = 10;
 export const MAX_CHILD_AGE = 17;
@@ -13,8 +13,7 @@ export const NO_DATES = { checkIn: null, checkOut: null };
 export const lastBookableDay = () => addDays(today(), MAX_DAYS_AHEAD);
 
 /** The latest day that can end a stay. */
-export const lastCheckOut = (checkIn) =>
-  [addDays(checkIn, MAX_NIGHTS), lastBookableDay()].sort()[0];
+const lastCheckOut = (checkIn) => [addDays(checkIn, MAX_NIGHTS), lastBookableDay()].sort()[0];
 
 export const nightsOf = ({ checkIn, checkOut }) => daysBetween(checkIn, checkOut);
 

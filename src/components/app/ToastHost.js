@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useLocale } from '../../hooks/useLocale';
 import { useToastLines } from '../../hooks/useToastLines';
 import { colors, radii, shadows, sizes, text } from '../../theme';
+import Announced from '../kit/Announced';
 import TextButton from '../kit/TextButton';
 
 function ToastBody() {
@@ -12,7 +13,7 @@ function ToastBody() {
   const { notice, removal, undo } = useToastLines();
   if (!notice && !removal) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.toast}>
+    <Announced role="alert" message={notice ?? removal} style={styles.toast}>
       {notice && <Text style={styles.message}>{notice}</Text>}
       {removal && (
         <View style={styles.line}>
@@ -22,7 +23,7 @@ function ToastBody() {
           <TextButton label={t('common.undo')} onPress={undo} labelStyle={styles.undo} />
         </View>
       )}
-    </View>
+    </Announced>
   );
 }
 
@@ -32,10 +33,10 @@ const CONFIG = { lines: () => <ToastBody /> };
 export default function ToastHost() {
   const { notice, removal } = useToastLines();
   const bottomOffset = useSafeAreaInsets().bottom + sizes.tabBar + 8;
-  const message = notice ?? removal;
+  const hasLines = Boolean(notice ?? removal);
 
   useEffect(() => {
-    if (message)
+    if (hasLines)
       Toast.show({
         type: 'lines',
         position: 'bottom',
@@ -44,9 +45,7 @@ export default function ToastHost() {
         bottomOffset,
       });
     else Toast.hide();
-    // VoiceOver has no live regions.
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message, bottomOffset]);
+  }, [hasLines, bottomOffset]);
 
   return <Toast config={CONFIG} />;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, Text, TextInput, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { PRECISIONS, useVisitDateDraft } from '../../hooks/useVisitDateDraft';
 import { colors, field, text } from '../../theme';
+import Announced from '../kit/Announced';
 import Callout from '../kit/Callout';
 import ChipGroup from '../kit/ChipGroup';
 import Heading from '../kit/Heading';
@@ -18,17 +19,20 @@ export default function VisitDateField({ date, onChange }) {
   const precisions = PRECISIONS.map((value) => ({ value, label: t(`entry.precision.${value}`) }));
   const months = format.monthNames('short').map((label, at) => ({ value: at + 1, label }));
 
+  const shown = date ? format.date(date) : t('entry.noDate');
+  const refusal = draft.fault && t(`entry.fault.${draft.fault}`);
+
   function clear() {
-    draft.clear();
+    draft.save(null);
     setClearings(clearings + 1);
   }
 
   return (
     <>
       <Heading title={t('entry.date')}>
-        <Text aria-live="polite" style={date ? text.label : text.meta}>
-          {date ? format.date(date) : t('entry.noDate')}
-        </Text>
+        <Announced message={shown}>
+          <Text style={date ? text.label : text.meta}>{shown}</Text>
+        </Announced>
       </Heading>
       <View style={styles.fields}>
         <Segmented
@@ -51,14 +55,10 @@ export default function VisitDateField({ date, onChange }) {
             style={field}
           />
         )}
-        {draft.fault && (
-          <View role="alert">
-            <Callout
-              icon="alert-circle"
-              color={colors.brand}
-              message={t(`entry.fault.${draft.fault}`)}
-            />
-          </View>
+        {refusal && (
+          <Announced role="alert" message={refusal}>
+            <Callout icon="alert-circle" color={colors.brand} message={refusal} />
+          </Announced>
         )}
         {draft.precision === 'month' && (
           <ChipGroup
@@ -69,18 +69,23 @@ export default function VisitDateField({ date, onChange }) {
           />
         )}
       </View>
-      {date && (
-        <TextButton
-          icon="close"
-          label={t('entry.removeDate')}
-          onPress={clear}
-          style={styles.clear}
-        />
-      )}
+      <View style={styles.actions}>
+        {date && <TextButton icon="close" label={t('entry.removeDate')} onPress={clear} />}
+        {draft.coarser && (
+          <TextButton
+            icon="cut-outline"
+            label={t('entry.keepOnly', { date: format.date(draft.coarser) })}
+            onPress={() => draft.save(draft.coarser)}
+          />
+        )}
+      </View>
     </>
   );
 }
 
 VisitDateField.propTypes = { date: PropTypes.string, onChange: PropTypes.func.isRequired };
 
-const styles = StyleSheet.create({ fields: { gap: 10 }, clear: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  fields: { gap: 10 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20 },
+});

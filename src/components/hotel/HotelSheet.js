@@ -23,6 +23,12 @@ export default function HotelSheet({ site, firstLocation, chosenPlace, onChooseP
   const { dates, isOffline, open } = useHotelSearch(site, place);
   const showOptions = () => setPage('options');
 
+  function search() {
+    onChoosePlace(place);
+    // iOS cannot present the browser from a sheet that is closing, so the sheet closes afterwards.
+    open().then(onClose);
+  }
+
   function pickComponent(location) {
     onChoosePlace({ location });
     showOptions();
@@ -45,13 +51,13 @@ export default function HotelSheet({ site, firstLocation, chosenPlace, onChooseP
     }),
     options: () => ({
       title: t('hotel.book'),
-      // iOS cannot present the browser from a sheet that is closing, so the sheet closes afterwards.
+
       footer: (
         <HotelButton
           label={t('hotel.search')}
           icon="open-outline"
           isOffline={isOffline}
-          onPress={() => open().then(onClose)}
+          onPress={search}
         />
       ),
       children: (

@@ -8,6 +8,7 @@ import { dotted } from '../../i18n/labels';
 import { sizes, text } from '../../theme';
 import { today } from '../../utils/calendarDate';
 import { MAX_NIGHTS } from '../../utils/stay';
+import Announced from '../kit/Announced';
 import TextButton from '../kit/TextButton';
 import CalendarDay from './CalendarDay';
 import CalendarHeader from './CalendarHeader';
@@ -37,9 +38,9 @@ export default function StayCalendar() {
         style={styles.calendar}
       />
       <View style={styles.status}>
-        <Text aria-live="polite" style={styles.prompt}>
-          {prompt()}
-        </Text>
+        <Announced message={prompt()} style={styles.promptBox}>
+          <Text style={styles.prompt}>{prompt()}</Text>
+        </Announced>
         {dates.checkIn && (
           <TextButton label={t('hotel.clearDates')} onPress={clear} style={styles.clear} />
         )}
@@ -58,6 +59,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touch,
     paddingHorizontal: sizes.gutter,
   },
-  prompt: { ...text.meta, flex: 1, color: text.body.color },
+  promptBox: { flex: 1 },
+  prompt: { ...text.meta, color: text.body.color },
   clear: { maxWidth: '45%' },
 });

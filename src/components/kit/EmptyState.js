@@ -1,19 +1,20 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, Text, View } from 'react-native';
 import { sizes, text } from '../../theme';
+import Announced from './Announced';
 import IconDisc from './IconDisc';
 
 /** Says why there is nothing to show. Its children are the buttons that lead on. */
 export default function EmptyState({ icon, title, message, children }) {
   return (
-    <View style={styles.box}>
+    <Announced message={title} style={styles.box}>
       <IconDisc name={icon} size={64} />
-      <Text role="heading" aria-level={2} aria-live="polite" style={styles.title}>
+      <Text role="heading" aria-level={2} style={styles.title}>
         {title}
       </Text>
       {message ? <Text style={styles.message}>{message}</Text> : null}
       <View style={styles.actions}>{children}</View>
-    </View>
+    </Announced>
   );
 }
 

@@ -5,6 +5,9 @@ import { colors, radii, sizes, text } from '../../theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
+/** A list of this many rows is long enough for a filter field. */
+export const FILTER_FROM = 9;
+
 export default function SearchField({ label, value, onChange, inHeader }) {
   const { t } = useLocale();
   return (

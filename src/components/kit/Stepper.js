@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { StyleSheet, Text, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { colors, divided, text } from '../../theme';
+import Announced from './Announced';
 import IconButton from './IconButton';
 
 export default function Stepper({ label, value, min, max, onChange, isNested }) {
@@ -23,9 +24,9 @@ export default function Stepper({ label, value, min, max, onChange, isNested }) 
     <View style={styles.row}>
       <Text style={[styles.label, isNested && styles.nestedLabel]}>{label}</Text>
       {button('remove-circle-outline', 'common.fewer', value - 1)}
-      <Text aria-live="polite" style={styles.value}>
-        {value}
-      </Text>
+      <Announced message={String(value)}>
+        <Text style={styles.value}>{value}</Text>
+      </Announced>
       {button('add-circle-outline', 'common.more', value + 1)}
     </View>
   );

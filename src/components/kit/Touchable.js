@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { sizes } from '../../theme';
 import { styleShape } from './shapes';
 
@@ -7,7 +7,8 @@ import { styleShape } from './shapes';
 export default function Touchable({ role = 'button', style, ...pressable }) {
   return (
     <Pressable
-      role={role}
+      // iOS has no tab role, and would announce none.
+      role={Platform.OS === 'ios' && role === 'tab' ? 'button' : role}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...pressable}
     />

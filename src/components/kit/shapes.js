@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 
 export const styleShape = PropTypes.oneOfType([PropTypes.object, PropTypes.array]);
 
-export const namesShape = PropTypes.objectOf(PropTypes.string);
+const namesShape = PropTypes.objectOf(PropTypes.string);
 
 export const locationShape = PropTypes.shape({
   id: PropTypes.string.isRequired,

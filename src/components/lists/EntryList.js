@@ -12,15 +12,13 @@ import Button from '../kit/Button';
 import EmptyState from '../kit/EmptyState';
 import Heading from '../kit/Heading';
 import NoMatch from '../kit/NoMatch';
-import SearchField from '../kit/SearchField';
+import SearchField, { FILTER_FROM } from '../kit/SearchField';
 import { entryShape } from '../kit/shapes';
 import SortButton from '../kit/SortButton';
 import VirtualList from '../kit/VirtualList';
 import EntryRow from './EntryRow';
 import ProgressCard from './ProgressCard';
 import StorageWarning from './StorageWarning';
-
-const FILTER_FROM = 9;
 
 const renderRow = ({ entry, country }) => <EntryRow entry={entry} country={country} />;
 

@@ -1,5 +1,7 @@
 import PropTypes from 'prop-types';
 import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import { useArrivalOrder } from '../../hooks/useArrivalOrder';
 import { useLocale } from '../../hooks/useLocale';
 import { useMapMarkerLabel } from '../../hooks/useMapMarkerLabel';
 import { cameraOfRegion, toGoogleCamera } from '../../utils/map/google';
@@ -17,7 +19,7 @@ function SiteMarker({ marker, isSelected, onPress }) {
     <GoogleMarker
       place={marker}
       // Only a title reaches TalkBack. It also opens Google's own bubble, which the card replaces.
-      title={isSelected ? undefined : label}
+      title={Platform.OS === 'android' && !isSelected ? label : undefined}
       accessibilityLabel={label}
       testID={`map-marker-${marker.key}`}
       zIndex={isSelected ? 1 : 0}
@@ -63,6 +65,25 @@ export default function GoogleMap({
     onCameraChange(googlesCamera.current);
   }
 
+  // On Android, react-native-maps 1.27 loses a marker when another is inserted before it.
+  const pins = useArrivalOrder([
+    ...markers.map((marker) => (
+      <SiteMarker
+        key={`${marker.key} ${marker.key === selectedKey} ${language}`}
+        marker={marker}
+        isSelected={marker.key === selectedKey}
+        onPress={onMarkerPress}
+      />
+    )),
+    ...(position
+      ? [
+          <GoogleMarker key="position" place={position} title={t('map.position')} zIndex={2}>
+            <PositionDot />
+          </GoogleMarker>,
+        ]
+      : []),
+  ]);
+
   return (
     <GoogleTiles
       ref={map}
@@ -74,19 +95,7 @@ export default function GoogleMap({
       onRegionChangeComplete={follow}
       onPress={onPress}
     >
-      {markers.map((marker) => (
-        <SiteMarker
-          key={`${marker.key} ${marker.key === selectedKey} ${language}`}
-          marker={marker}
-          isSelected={marker.key === selectedKey}
-          onPress={onMarkerPress}
-        />
-      ))}
-      {position && (
-        <GoogleMarker place={position} title={t('map.position')} zIndex={2}>
-          <PositionDot />
-        </GoogleMarker>
-      )}
+      {pins}
     </GoogleTiles>
   );
 }

@@ -5,12 +5,10 @@ import { useLocale } from '../../hooks/useLocale';
 import { useLocationItems } from '../../hooks/useLocationItems';
 import { sizes } from '../../theme';
 import NoMatch from '../kit/NoMatch';
-import SearchField from '../kit/SearchField';
+import SearchField, { FILTER_FROM } from '../kit/SearchField';
 import { siteShape } from '../kit/shapes';
 import VirtualList from '../kit/VirtualList';
 import LocationRow from './LocationRow';
-
-const FILTER_FROM = 9;
 
 export default function LocationList({ site, firstCountry, onPick }) {
   const { t } = useLocale();

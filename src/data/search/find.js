@@ -26,7 +26,9 @@ function firstOfEachEntry(matches) {
 
 /** The matches of several readings of one query, best first. */
 function rank(readings, index) {
-  const all = readings.flatMap((terms) => (terms.length ? matchTerms(terms, index) : [])).sort(byScore);
+  const all = readings
+    .flatMap((terms) => (terms.length ? matchTerms(terms, index) : []))
+    .sort(byScore);
   const matches = readings.length > 1 ? firstOfEachEntry(all) : all;
   return matches.filter(
     (match) => isComplete(match) || match.score >= matches[0].score * PARTIAL_SHARE,
@@ -65,7 +67,8 @@ const findAsTyped = (terms, index) => rank([terms, ...rejoinings(terms, index)],
 /** Exact matches in any spacing, then those with a typo. */
 function find(terms, index, shortestTypos) {
   const asTyped = findAsTyped(terms, index);
-  if (asTyped.some(isConvincing) || asTyped.filter(isComplete).length > FIRST_SCREEN) return asTyped;
+  if (asTyped.some(isConvincing) || asTyped.filter(isComplete).length > FIRST_SCREEN)
+    return asTyped;
 
   const doubtful = doubtfulOf(terms, index);
   const isDoubtful = (at) => doubtful.includes(terms[at]);

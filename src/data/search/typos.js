@@ -12,7 +12,9 @@ function openingsNear(typed) {
     const afterAdded = typed.slice(at, at + room);
     const afterChanged = typed.slice(at + 1, at + 1 + room);
     near.push(before + typed.slice(at + 1, at + 2 + room));
-    near.push((before + typed.charAt(at + 1) + typed[at] + typed.slice(at + 2)).slice(0, OPENING_LENGTH));
+    near.push(
+      (before + typed.charAt(at + 1) + typed[at] + typed.slice(at + 2)).slice(0, OPENING_LENGTH),
+    );
     for (let letter = 0; letter < ALPHABET.length; letter += 1) {
       const start = before + ALPHABET[letter];
       near.push(start + afterAdded, start + afterChanged);
@@ -22,7 +24,7 @@ function openingsNear(typed) {
 }
 
 /** How many letters of `word` one typo turns into `typed`, at most. 0 if it takes more than one. */
-export function lengthMistyped(word, typed) {
+function lengthMistyped(word, typed) {
   let at = 0;
   while (at < typed.length && word[at] === typed[at]) at += 1;
   if (at === typed.length) return word.length > at ? at + 1 : 0;
