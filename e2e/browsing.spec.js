@@ -121,3 +121,20 @@ test('a wide window gets a centred column', async ({ page }) => {
   await visit(page, '/explore');
   expect(await page.getByRole('tablist').boundingBox()).toMatchObject({ x: 420, width: 560 });
 });
+
+test('fast typing through long and short result lists raises no error', async ({ page }) => {
+  await visit(page, '/explore');
+  const field = page.getByPlaceholder('Site, country or town');
+  for (const query of [
+    'kyoto temples',
+    'cathedral',
+    'great buddha nara',
+    'mt fuji',
+    'park zzz',
+    'himeji castel',
+  ]) {
+    await field.fill('');
+    await field.pressSequentially(query);
+  }
+  await expect(row(page, 661)).toBeVisible();
+});

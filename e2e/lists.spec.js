@@ -128,3 +128,12 @@ test('with every site on both lists and full notes, My lists opens and scrolls t
   }).toPass();
   expect(await rows(page).count()).toBeLessThan(30);
 });
+
+test('the browser’s Back button takes a dialog away with its screen', async ({ page }) => {
+  await visit(page, '/explore/by/stateParty/IT');
+  await control(page, 'tab', 'Settings').click();
+  await text(page, 'Clear all lists').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

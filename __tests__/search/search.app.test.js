@@ -30,3 +30,15 @@ test('no match says what to try, and pasted text is refused with the limit', asy
   await tapRole('button', 'Clear text');
   expect(screen.getByText('By criteria')).toBeOnTheScreen();
 });
+
+test('a site found by one of its towns offers that component first for a hotel', async () => {
+  await search('rakke');
+  await openRow(1187);
+  await tap('Dates and guests');
+  expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/Estonia/);
+});
+
+test('two words run together are found with a typo in one', async () => {
+  await search('machupichu');
+  expect(shownSiteIds()).toEqual([274]);
+});

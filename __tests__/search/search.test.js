@@ -152,9 +152,14 @@ describe('ranking', () => {
 test.each([
   ['en', 'taj mahal india', 252, undefined],
   ['en', 'terracotta army', 441, { kind: 'alias', text: 'Terracotta Army' }],
-  ['en', 'rancourt memorial', 1567, { kind: 'component', text: 'Rancourt Memorial Chapel' }],
-  ['en', 'agra', 252, { kind: 'town', text: 'Agra' }],
-  ['fr', 'london', 795, { kind: 'town', text: 'Londres' }],
+  [
+    'en',
+    'rancourt memorial',
+    1567,
+    { kind: 'component', text: 'Rancourt Memorial Chapel', locationId: '1567-85' },
+  ],
+  ['en', 'agra', 252, { kind: 'town', text: 'Agra', locationId: '252-1' }],
+  ['fr', 'london', 795, { kind: 'town', text: 'Londres', locationId: '795-1' }],
   ['es', 'statue of liberty', 307, { kind: 'name', text: 'Statue of Liberty' }],
   ['en', 'ivory coast', 195, { kind: 'country', text: 'Ivory Coast' }],
 ])('%s: "%s" says how it found site %i', (language, query, id, via) => {

@@ -18,7 +18,9 @@ export function useFeedback() {
         subject: t('feedback.subject'),
         body: `\n\n${text}`,
       });
-      return hasOpened ? null : { title: t('feedback.unsure'), message, text };
+      return hasOpened
+        ? null
+        : { title: t(feedbackEmail ? 'feedback.unsure' : 'settings.feedback'), message, text };
     } catch {
       return { title: t('feedback.failed'), message, text };
     }

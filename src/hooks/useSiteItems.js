@@ -3,11 +3,15 @@ import { listByGroup } from '../data';
 import { SITE_ORDERS } from '../data/ordering';
 import { useList } from './useList';
 import { useLocale } from './useLocale';
+import { useSettled } from './useSettled';
+
+// A ticked row stays for a moment, or a double tap would also tick the row that took its place.
+const LINGER_MS = 800;
 
 /** A group's sites as list items. When none is left, `emptiedBy` names the filter that hid them. */
 export function useSiteItems({ category, group, order, type, onlyUnvisited }) {
   const { language } = useLocale();
-  const visited = useList(onlyUnvisited ? 'visited' : null);
+  const visited = useSettled(useList(onlyUnvisited ? 'visited' : null), LINGER_MS);
   const sorted = useMemo(
     () =>
       listByGroup(category, group)

@@ -38,6 +38,9 @@ export function createLabels({ t, language, format }) {
   return {
     country,
     whereabouts,
+    /** A location's country, where its site has several. */
+    countryOf: (site, { stateParty }) =>
+      site.stateParties.length > 1 && stateParty && country(stateParty),
     fromMain: (km) => t('place.fromMain', { distance: format.distance(km) }),
     group: (category, key) => GROUP_TITLES[category](key),
     criterion: (code) => getCriterion(code).label[language],

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import CategoryTiles from '../components/explore/CategoryTiles';
 import LatestInscriptions from '../components/explore/LatestInscriptions';
@@ -13,8 +13,7 @@ import { styles } from '../styles/ExploreScreen_styles';
 export default function ExploreScreen() {
   const { t } = useLocale();
   const [typed, setTyped] = useState('');
-  // The letter shows first, and the results follow.
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
 
   const subtitle = t('explore.subtitle', {
     sites: t('count.sites', { count: getMeta().siteCount }),

@@ -7,12 +7,13 @@ import { textFilter } from '../utils/text';
 
 const NO_COUNTRY_RANK = Number.MAX_SAFE_INTEGER;
 
-/** A wish stands under each of its countries, and a visit under those where it was seen. */
+/** An entry stands under the countries that the user named. With none named, a wish stands under each. */
 function countriesOf(site, entry) {
-  if (entry.list === 'wish' || site.stateParties.length === 0)
-    return groupKeysOf(site, 'stateParty');
-  const seen = countriesSeen(site, entry);
-  return seen.length ? seen : [undefined];
+  const named = countriesSeen(site, entry);
+  if (named.length) return named;
+  return entry.list === 'wish' || site.stateParties.length === 0
+    ? groupKeysOf(site, 'stateParty')
+    : [undefined];
 }
 
 function layoutOf(order, { t, language, labels, countryRank }) {

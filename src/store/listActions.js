@@ -7,14 +7,14 @@ import { selectEntry } from './selectors';
 export const toggleListed = (list, site, country) => (dispatch, getState) => {
   const target = { list, siteId: site.id };
   if (selectEntry(getState(), list, site.id)) {
-    dispatch(entryRemoved(target));
+    dispatch(entryRemoved({ ...target, country }));
     return;
   }
-  const isVisit = list === 'visited';
-  const namesCountry =
-    isVisit && site.stateParties.length > 1 && site.stateParties.includes(country);
+
+  const namesCountry = site.stateParties.length > 1 && site.stateParties.includes(country);
   dispatch(siteMarked({ ...target, stateParties: namesCountry ? [country] : undefined }));
-  if (isVisit && selectEntry(getState(), 'wish', site.id)) dispatch(wishQuestionSet(site.id));
+  if (list === 'visited' && selectEntry(getState(), 'wish', site.id))
+    dispatch(wishQuestionSet(site.id));
 };
 
 /** Merges entries into the lists, and returns how many were added, updated and unchanged. */

@@ -8,6 +8,8 @@ const initialState = {
   entries: { visited: {}, wish: {} },
   /** Entries that were just removed and can still be brought back. */
   removed: [],
+  /** The country whose list the last removal was made from. */
+  removedFromCountry: null,
   /** The last import's changes, as `{ before, after }`. */
   imported: [],
   unreadableCount: 0,
@@ -56,15 +58,13 @@ const listsSlice = createSlice({
         const { removed } = original(state);
         const slip = removed.find((other) => entryKey(other) === entryKey(entry));
         if (slip) state.removed = removed.filter((other) => other !== slip);
-        const namesOtherCountry = entry.stateParties?.some(
-          (code) => !slip?.stateParties?.includes(code),
-        );
-        put(
-          state,
-          slip && namesOtherCountry
-            ? { ...slip, stateParties: entry.stateParties }
-            : (slip ?? entry),
-        );
+        // Moving a tick from one country's list to another's corrects the country.
+        const isCorrected = (code) => entry.stateParties && code === state.removedFromCountry;
+        const kept = slip && {
+          ...slip,
+          stateParties: slip.stateParties?.filter((code) => !isCorrected(code)),
+        };
+        put(state, kept ? combineEntries(kept, entry) : entry);
       },
     },
     entryEdited(state, { payload: changes }) {
@@ -74,6 +74,7 @@ const listsSlice = createSlice({
     },
     entryRemoved(state, { payload: target }) {
       if (stored(state, target)) remove(state, stored(state, target));
+      state.removedFromCountry = target.country ?? null;
     },
     listsCleared(state) {
       const removed = [...original(state).removed, ...allEntries(original(state))];

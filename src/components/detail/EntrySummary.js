@@ -17,18 +17,21 @@ export default function EntrySummary({ list, site }) {
   if (!entry) return null;
 
   const { visitDate, note, stateParties } = entry;
+  const needsCountry = list === 'visited' && site.stateParties.length > 1 && !stateParties;
+  const prompt = needsCountry
+    ? 'entry.addCountry'
+    : `entry.${visitDate || note ? 'edit' : 'add'}.${list}`;
   const facts = dotted(
     visitDate &&
       t(isDay(visitDate) ? 'entry.visitedOn' : 'entry.visitedIn', { date: format.date(visitDate) }),
-    stateParties && t('entry.seenIn', { countries: stateParties.map(labels.country).join(', ') }),
+    stateParties &&
+      t(`entry.seenIn.${list}`, { countries: stateParties.map(labels.country).join(', ') }),
   );
   return (
     <Touchable onPress={() => goTo.entry(list, site.id)} style={styles.summary}>
       <Text style={styles.line}>
         {facts && `${facts} · `}
-        <Text style={text.link}>
-          {t(visitDate || note ? `entry.edit.${list}` : `entry.add.${list}`)}
-        </Text>
+        <Text style={text.link}>{t(prompt)}</Text>
       </Text>
       {note !== '' && <Text style={styles.note}>{note}</Text>}
     </Touchable>

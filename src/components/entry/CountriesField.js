@@ -6,15 +6,15 @@ import Chip from '../kit/Chip';
 import Heading from '../kit/Heading';
 import { siteShape } from '../kit/shapes';
 
-/** In which of a transboundary site's countries the user saw it. */
-export default function CountriesField({ site, seen = [], onChange }) {
+/** In which of a transboundary site's countries the user saw it, or means to. */
+export default function CountriesField({ list, site, seen = [], onChange }) {
   const { t, labels, countryRank } = useLocale();
   const toggle = (code) =>
     onChange(seen.includes(code) ? seen.filter((other) => other !== code) : [...seen, code]);
   return (
     <>
-      <Heading title={t('entry.countries')} />
-      <Text style={text.meta}>{t('entry.countriesHint')}</Text>
+      <Heading title={t(`entry.countries.${list}`)} />
+      <Text style={text.meta}>{t(`entry.countriesHint.${list}`)}</Text>
       <View style={styles.chips}>
         {[...site.stateParties]
           .sort((a, b) => countryRank(a) - countryRank(b))
@@ -33,6 +33,7 @@ export default function CountriesField({ site, seen = [], onChange }) {
 }
 
 CountriesField.propTypes = {
+  list: PropTypes.string.isRequired,
   site: siteShape.isRequired,
   seen: PropTypes.arrayOf(PropTypes.string),
   onChange: PropTypes.func.isRequired,

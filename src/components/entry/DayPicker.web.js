@@ -1,11 +1,20 @@
 import PropTypes from 'prop-types';
+import { useRef } from 'react';
 import { useLocale } from '../../hooks/useLocale';
 import { field } from '../../theme';
 import { isDay, today } from '../../utils/calendarDate';
-import { EARLIEST_VISIT } from '../../utils/listEntry';
+import { EARLIEST_VISIT, visitDateFault } from '../../utils/listEntry';
 
-export default function DayPicker({ date, onPick }) {
+export default function DayPicker({ date, onPick, onRestore }) {
   const { t } = useLocale();
+  const dateBeforeTyping = useRef(date);
+
+  // Typing passes through dates that the user never meant, so a refused one takes them back.
+  function pick(typed) {
+    if (visitDateFault(typed)) onRestore(dateBeforeTyping.current);
+    onPick(typed);
+  }
+
   return (
     <input
       type="date"
@@ -14,10 +23,17 @@ export default function DayPicker({ date, onPick }) {
       max={today()}
       // Uncontrolled, because a year passes through 0002 and 0020 as it is typed.
       defaultValue={isDay(date) ? date : ''}
-      onChange={({ target }) => target.value && onPick(target.value)}
+      onChange={({ target }) => target.value && pick(target.value)}
+      onFocus={() => {
+        dateBeforeTyping.current = date;
+      }}
       style={{ ...field, borderStyle: 'solid', boxSizing: 'border-box', fontFamily: 'system-ui' }}
     />
   );
 }
 
-DayPicker.propTypes = { date: PropTypes.string, onPick: PropTypes.func.isRequired };
+DayPicker.propTypes = {
+  date: PropTypes.string,
+  onPick: PropTypes.func.isRequired,
+  onRestore: PropTypes.func.isRequired,
+};

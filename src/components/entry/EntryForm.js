@@ -35,8 +35,9 @@ export default function EntryForm({ entry, onEdit }) {
       {isVisit && (
         <VisitDateField date={entry.visitDate} onChange={(visitDate) => onEdit({ visitDate })} />
       )}
-      {isVisit && site.stateParties.length > 1 && (
+      {site.stateParties.length > 1 && (
         <CountriesField
+          list={entry.list}
           site={site}
           seen={entry.stateParties}
           onChange={(stateParties) => onEdit({ stateParties })}

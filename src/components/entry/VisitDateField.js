@@ -42,7 +42,7 @@ export default function VisitDateField({ date, onChange }) {
           onChange={draft.choosePrecision}
         />
         {draft.precision === 'day' ? (
-          <DayPicker key={clearings} date={date} onPick={draft.pickDay} />
+          <DayPicker key={clearings} date={date} onPick={draft.pickDay} onRestore={draft.save} />
         ) : (
           <TextInput
             aria-label={t('entry.precision.year')}

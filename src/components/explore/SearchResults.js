@@ -31,10 +31,13 @@ function SearchResults({ query }) {
     ({ group, result }) => {
       if (group) return <GroupRow category="stateParty" group={group} />;
       const { site, via } = result;
+      // A match on another name of the country is explained by the shortcut above.
+      const found = via?.kind === 'country' ? undefined : via?.text;
       return (
         <SiteRow
           site={site}
-          highlight={via?.kind === 'town' ? t('place.near', { town: via.text }) : via?.text}
+          locationId={via?.locationId}
+          highlight={via?.kind === 'town' ? t('place.near', { town: found }) : found}
         />
       );
     },

@@ -43,7 +43,12 @@ export default function HotelAction({ site, country, locationId, isInWishList })
       />
       <Touchable onPress={() => setSheetOpen(true)} style={styles.options}>
         <Text style={styles.line}>
-          {dotted(whereLabel(), dates && labels.stay(dates), labels.party(party))}
+          {dotted(
+            whereLabel(),
+            labels.countryOf(site, place.location),
+            dates && labels.stay(dates),
+            labels.party(party),
+          )}
           {' · '}
           <Text style={text.link}>{t('hotel.options')}</Text>
         </Text>

@@ -15,19 +15,22 @@ export default function PlaceOptions({ site, firstLocation, place, onChange }) {
   const locations = [...new Set([firstLocation, main, place.location])];
   const towns = townsAround(place.location);
   const away = (km) => t('place.away', { distance: format.distance(km) });
-  const countryOf = ({ stateParty }) =>
-    site.stateParties.length > 1 && stateParty && labels.country(stateParty);
 
   const describe = (location) =>
     location === main
       ? {
           title: t('hotel.atSite'),
           detail:
-            site.locations.length > 1 ? dotted(labels.location(main), countryOf(main)) : undefined,
+            site.locations.length > 1
+              ? dotted(labels.location(main), labels.countryOf(site, main))
+              : undefined,
         }
       : {
           title: labels.location(location),
-          detail: dotted(countryOf(location), labels.fromMain(distanceKm(main, location))),
+          detail: dotted(
+            labels.countryOf(site, location),
+            labels.fromMain(distanceKm(main, location)),
+          ),
         };
 
   return (

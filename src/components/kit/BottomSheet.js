@@ -11,7 +11,7 @@ export default function BottomSheet({ title, isTall, onBack, onClose, footer, ch
   const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Overlay label={title} onClose={onBack ?? onClose} style={styles.bottom}>
+    <Overlay label={title} onClose={onClose} onBack={onBack} style={styles.bottom}>
       <View style={[styles.sheet, isTall && styles.tall, { paddingBottom: bottom }]}>
         <View style={styles.header}>
           {onBack && (

@@ -1,12 +1,21 @@
+import { NavigationContext } from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import { useContext, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme';
 import { styleShape } from './shapes';
 
+// The second half of a double tap lands outside, and must not close what the first half opened.
+const SECOND_TAP_MS = 400;
+
 /** What dialogs and sheets share: a dimmed screen that Android's Back, Escape or a tap outside closes. */
-export default function Overlay({ label, onClose, style, children }) {
+export default function Overlay({ label, onClose, onBack = onClose, style, children }) {
   const { top } = useSafeAreaInsets();
+  const [openedAt] = useState(Date.now);
+  // A dialog must not outlive its screen, which the browser's Back button can take away.
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
   return (
     <Modal
       transparent
@@ -14,17 +23,17 @@ export default function Overlay({ label, onClose, style, children }) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
-      onRequestClose={onClose}
+      onRequestClose={onBack}
     >
       <KeyboardAvoidingView
         behavior="padding"
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={onBack}
         style={[styles.scrim, { paddingTop: top + 24 }, style]}
       >
         {/* Not a Pressable, which would take the keyboard's focus from the default button. */}
         <View
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={() => Date.now() - openedAt > SECOND_TAP_MS && onBack()}
           style={StyleSheet.absoluteFill}
         />
         {children}
@@ -36,6 +45,7 @@ export default function Overlay({ label, onClose, style, children }) {
 Overlay.propTypes = {
   label: PropTypes.string.isRequired,
   onClose: PropTypes.func.isRequired,
+  onBack: PropTypes.func,
   style: styleShape,
   children: PropTypes.node,
 };

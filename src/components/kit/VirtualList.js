@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { useGradualItems } from '../../hooks/useGradualItems';
 import { sizes } from '../../theme';
 import Heading from './Heading';
+import ListCell from './ListCell';
 
 const keyOf = (item) => item.key;
 const typeOf = (item) => (item.heading ? 'heading' : (item.kind ?? 'row'));
@@ -32,6 +33,7 @@ export default function VirtualList({ items, renderRow, topic, header, empty }) 
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={items.length ? undefined : empty}
       maintainVisibleContentPosition={FREE_POSITION}

@@ -21,6 +21,7 @@ export const entryShape = PropTypes.shape({
   siteId: PropTypes.number.isRequired,
   list: PropTypes.string.isRequired,
   visitDate: PropTypes.string,
+  stateParties: PropTypes.arrayOf(PropTypes.string),
   note: PropTypes.string.isRequired,
 });
 

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEntryItems } from '../../hooks/useEntryItems';
 import { useGoTo } from '../../hooks/useGoTo';
@@ -27,12 +27,12 @@ export default function EntryList({ list, entries }) {
   const goTo = useGoTo();
   const { isLoaded } = useStorageState();
   const [visitedOrder, setVisitedOrder] = usePref('visitedOrder');
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
+  const [query, setQuery] = useState('');
+
   const isVisited = list === 'visited';
   const items = useEntryItems(entries, isVisited ? visitedOrder : 'country', query);
   const count = Object.keys(entries).length;
-  const hasFilter = count >= FILTER_FROM || typed !== '';
+  const hasFilter = count >= FILTER_FROM || query !== '';
 
   // The sort button shares a line with the first heading.
   const hasSort = isVisited && items.length > 0;
@@ -44,10 +44,10 @@ export default function EntryList({ list, entries }) {
       <StorageWarning style={styles.block} />
       {hasFilter && (
         <View style={styles.block}>
-          <SearchField label={t('lists.filter')} value={typed} onChange={setTyped} />
+          <SearchField label={t('lists.filter')} value={query} onChange={setQuery} />
         </View>
       )}
-      {isVisited && count > 0 && typed === '' && (
+      {isVisited && count > 0 && query === '' && (
         <View style={styles.block}>
           <ProgressCard />
         </View>
@@ -62,7 +62,7 @@ export default function EntryList({ list, entries }) {
 
   const empty =
     count > 0 ? (
-      <NoMatch text={query} onClear={() => setTyped('')} />
+      <NoMatch text={query} onClear={() => setQuery('')} />
     ) : (
       <EmptyState
         icon={isVisited ? 'checkmark-circle-outline' : 'heart-outline'}

@@ -56,7 +56,15 @@ function EntryRow({ entry, country }) {
     }
     if (list === 'visited') {
       const edit = button('create-outline', 'entry.editNamed', () => goTo.entry(list, siteId));
-      return <SiteRow site={site} country={country} when={date} note={note} action={edit} />;
+      return (
+        <SiteRow
+          site={site}
+          country={country ?? entry.stateParties?.[0]}
+          when={date}
+          note={note}
+          action={edit}
+        />
+      );
     }
     return (
       <SiteRow site={site} country={country} note={note} action={removeButton}>

@@ -76,10 +76,10 @@ export default function ListSettings() {
       <StorageWarning style={styles.warning} />
       {row('share-outline', 'settings.export', () => exportLists().then(setShown))}
       {row('download-outline', 'settings.import', () => importLists().then(setShown))}
+      {row('trash-outline', 'settings.clear', () => setShown({ kind: 'clear' }))}
       {canUndoImport &&
         shown?.kind !== 'imported' &&
         row('arrow-undo-outline', 'settings.undoImport', undoImport)}
-      {row('trash-outline', 'settings.clear', () => setShown({ kind: 'clear' }))}
       {shown && dialogs[shown.kind](shown)}
     </>
   );

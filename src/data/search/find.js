@@ -10,6 +10,8 @@ const FIRST_SCREEN = 5;
 // These bound the work on pasted text.
 const MOST_DOUBTFUL_WORDS = 3;
 const MOST_WORDS_TO_REGROUP = 6;
+const LONGEST_TO_SPLIT = 24;
+const SHORTEST_HALF = 4;
 
 const SITE_TYPOS = { whole: 4, start: 5 };
 // Stricter, or "Bali" would offer Mali and "Paris" Pakistan.
@@ -62,6 +64,25 @@ function runTogether(terms, index) {
   return [withSpacings(termOf(terms.map((term) => term.typed).join(''), true, index), index)];
 }
 
+/** Readings of two words run together, of which one has a typo: "machupichu". */
+function splitsOf(typed, mend, index) {
+  const readings = [];
+  for (
+    let at = SHORTEST_HALF;
+    at <= typed.length - SHORTEST_HALF && typed.length <= LONGEST_TO_SPLIT;
+    at += 1
+  ) {
+    const halves = [typed.slice(0, at), typed.slice(at)];
+    if (!halves.some((half) => index.has(half))) continue;
+    readings.push(
+      halves.map((half) =>
+        index.has(half) ? termOf(half, false, index) : mend(termOf(half, false, index)),
+      ),
+    );
+  }
+  return readings.filter((terms) => terms.every((term) => term.forms.length));
+}
+
 const findAsTyped = (terms, index) => rank([terms, ...rejoinings(terms, index)], index);
 
 /** Exact matches in any spacing, then those with a typo. */
@@ -80,7 +101,11 @@ function find(terms, index, shortestTypos) {
 
   const mend = (term) => withCorrections(term, index, shortestTypos);
   const mended = spaced.map((term, at) => (isDoubtful(at) ? mend(term) : term));
-  const guesses = rank([mended, asOneWord.map(mend)], index);
+  const corrected = rank([mended, asOneWord.map(mend)], index);
+  const guesses =
+    corrected.length || terms.length > 1
+      ? corrected
+      : rank(splitsOf(terms[0].typed, mend, index), index);
   const sure = exact.filter(isComplete);
   const all = firstOfEachEntry([...sure, ...[...exact, ...guesses].sort(byScore)]);
   return sure.length ? all.slice(0, sure.length + FIRST_SCREEN) : all;
@@ -95,7 +120,10 @@ function findWithoutOneWord(terms, index) {
   const readings = (unknown.length ? unknown : suspects)
     .map((stray) => terms.filter((term) => term !== stray))
     .filter((rest) => rest.some((term) => term.weight === WEIGHT.main && !term.isShort));
-  return rank(readings, index).filter(isConvincing);
+  // Any word may be the stray one, so the best of each reading comes before the second best of any.
+  const rankings = readings.map((rest) => rank([rest], index).filter(isConvincing));
+  const leaders = rankings.flatMap((matches) => matches.slice(0, 1));
+  return firstOfEachEntry([...leaders.sort(byScore), ...rankings.flat().sort(byScore)]);
 }
 
 function termsOf(text, index) {
@@ -125,7 +153,7 @@ export function findSites(index, text) {
     .filter((match) => !match.isVague)
     .map(({ entry, reason }) => ({
       site: entry.row,
-      via: reason && { kind: reason.source.via, text: reason.text },
+      via: reason && { kind: reason.source.via, text: reason.text, locationId: reason.locationId },
     }));
 }
 
