@@ -11,7 +11,7 @@ export { anEntry } from './entries';
 /** Lets promises, timers and frames run. */
 export async function wait(ms = 100) {
   // Each round lets React draw what the timers of the round before asked for.
-  for (let round = 0; round < 5; round += 1) await act(() => jest.advanceTimersByTimeAsync(0));
+  for (let round = 0; round < 8; round += 1) await act(() => jest.advanceTimersByTimeAsync(0));
   await act(() => jest.advanceTimersByTimeAsync(ms));
 }
 

@@ -3,6 +3,7 @@ import Screen from '../components/kit/Screen';
 import Segmented from '../components/kit/Segmented';
 import { routeShape } from '../components/kit/shapes';
 import EntryList from '../components/lists/EntryList';
+import { useFrameCount } from '../hooks/useFrameCount';
 import { useList } from '../hooks/useList';
 import { useLocale } from '../hooks/useLocale';
 import { LISTS } from '../utils/vocabulary';
@@ -10,6 +11,7 @@ import { LISTS } from '../utils/vocabulary';
 export default function MyListsScreen({ route, navigation }) {
   const { t, format } = useLocale();
   const list = route.params?.list ?? 'visited';
+  const showsList = useFrameCount(1) === 1;
   const entries = { visited: useList('visited'), wish: useList('wish') };
   const options = LISTS.map((value) => ({
     value,
@@ -29,7 +31,7 @@ export default function MyListsScreen({ route, navigation }) {
         />
       }
     >
-      <EntryList key={list} list={list} entries={entries[list]} />
+      {showsList && <EntryList key={list} list={list} entries={entries[list]} />}
     </Screen>
   );
 }
