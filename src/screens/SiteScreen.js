@@ -29,7 +29,7 @@ export default function SiteScreen({ route }) {
   const { summary, description, names, landmarks } = useLongText(language)?.[siteId] ?? {};
   const openLink = useOpenLink();
   const [isScrolled, setScrolled] = useState(false);
-  // What lies below the first screenful is drawn just after it.
+  // The picture, the name and the buttons come first, and the rest just after.
   const showsRest = useDeferredValue(true, false);
   usePageTitle(site.names[language]);
 
@@ -49,8 +49,8 @@ export default function SiteScreen({ route }) {
           <SiteTitle site={site} country={country} names={names} landmarks={landmarks} />
           <ListToggles site={site} country={country} />
           <HotelAction site={site} country={country} locationId={locationId} />
-          <KeyFacts site={site} />
-          <SiteStory site={site} summary={summary} description={description} />
+          {showsRest && <KeyFacts site={site} />}
+          {showsRest && <SiteStory site={site} summary={summary} description={description} />}
           {showsRest && <SiteWhereabouts site={site} country={country} />}
         </View>
         {showsRest && (
