@@ -5,8 +5,10 @@ export const byName = (language) => (a, b) => a.nameRanks[language] - b.nameRank
 
 export const SITE_ORDERS = {
   name: byName,
-  year: (language) => (a, b) =>
-    b.yearInscribed - a.yearInscribed || a.nameRanks[language] - b.nameRanks[language],
+  year(language) {
+    const compareNames = byName(language);
+    return (a, b) => b.yearInscribed - a.yearInscribed || compareNames(a, b);
+  },
 };
 
 /** State-party group key → its place in the language's alphabet. Jerusalem's group has only a label to go by. */
